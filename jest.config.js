@@ -1,0 +1,43 @@
+/** Packages that ship untranspiled source or only ES modules. */
+const TRANSFORMED_PACKAGES = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    '@react-navigation',
+    'standard-navigation',
+    '@shopify/flash-list',
+    'mrz',
+    '@noble',
+    '@scure',
+    'typeorm',
+    'color',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
+
+function createAppProject(platform, testMatch) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        resolver: 'react-native-worklets/jest/resolver',
+        setupFiles: ['react-native-gesture-handler/jestSetup'],
+        setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.tsx'],
+        testMatch,
+        transformIgnorePatterns,
+    };
+}
+
+module.exports = {
+    testTimeout: 120_000,
+    projects: [
+        {
+            displayName: 'node',
+            testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
+            testMatch: ['<rootDir>/test/**/*.test.ts'],
+            testPathIgnorePatterns: ['/test/adapters/'],
+            transformIgnorePatterns: ['/node_modules/(?!(mrz|@noble|@scure|expo/virtual))'],
+        },
+        createAppProject('ios', ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/adapters/**/*.test.ts']),
+        createAppProject('android', ['<rootDir>/test/acceptance/**/*.test.tsx']),
+    ],
+};
