@@ -30,3 +30,8 @@ export function validateReminderOffsets(offsets: number[]): string | null {
         ? `You can have up to ${MAX_REMINDER_OFFSET_COUNT} reminders.`
         : null;
 }
+
+/** Drops the longest offset if the list is full. */
+export function addExpiryDayOffset(offsets: number[]): number[] {
+    return normalizeReminderOffsets([...offsets, 0]).slice(-MAX_REMINDER_OFFSET_COUNT);
+}

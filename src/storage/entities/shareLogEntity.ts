@@ -1,0 +1,20 @@
+import { EntitySchema } from 'typeorm';
+
+import { VERSION_COLUMNS } from './versionColumns';
+import type { ShareLogEntry } from '../../domain/records';
+
+export const shareLogEntity = new EntitySchema<ShareLogEntry>({
+    name: 'share_log',
+    columns: {
+        ...VERSION_COLUMNS,
+        documentId: { type: 'text', nullable: true },
+        documentTitle: { type: 'text' },
+        personName: { type: 'text' },
+        at: { type: 'text' },
+        format: { type: 'text' },
+        pagesIncluded: { type: 'simple-json' },
+        fieldsIncluded: { type: 'simple-json' },
+        masked: { type: 'boolean' },
+        destination: { type: 'text', nullable: true },
+    },
+});
