@@ -1,0 +1,35 @@
+import { useSuspenseQuery } from '@tanstack/react-query';
+
+import { useOperationContext } from './session';
+import { createStoredQuery } from './storedQuery';
+import { useOperation } from './useOperation';
+import type { IdentityDocument } from '../domain/records';
+import type { OperationContext } from '../operations/context';
+import { deleteDocument } from '../operations/deleteDocument';
+import { addExpiryDayReminder, setDocumentStatus } from '../operations/updateDocument';
+import { listDocuments } from '../storage/repositories/documentRepository';
+
+export function createDocumentsQuery(context: OperationContext) {
+    return createStoredQuery(context, ['documents'], (manager) => listDocuments(manager));
+}
+
+/** Includes archived documents. */
+export function useDocuments(): IdentityDocument[] {
+    return useSuspenseQuery(createDocumentsQuery(useOperationContext())).data;
+}
+
+export function useDocument(documentId: string | undefined): IdentityDocument | undefined {
+    return useDocuments().find((document) => document.id === documentId);
+}
+
+export function useSetDocumentStatus() {
+    return useOperation(setDocumentStatus, 'Couldn’t update this document');
+}
+
+export function useAddExpiryDayReminder() {
+    return useOperation(addExpiryDayReminder, 'Couldn’t add the reminder');
+}
+
+export function useDeleteDocument() {
+    return useOperation(deleteDocument, 'Couldn’t delete this document');
+}
