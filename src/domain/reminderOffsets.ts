@@ -35,3 +35,8 @@ export function validateReminderOffsets(offsets: number[]): string | null {
 export function addExpiryDayOffset(offsets: number[]): number[] {
     return normalizeReminderOffsets([...offsets, 0]).slice(-MAX_REMINDER_OFFSET_COUNT);
 }
+
+/** Accepts `45` and `45 days`. Returns NaN for other text, which `validateReminderOffsets` rejects. */
+export function parseReminderOffset(text: string): number {
+    return Number(/^\s*(\d+)\s*(d|days?)?\s*$/i.exec(text.normalize('NFKC'))?.[1]);
+}

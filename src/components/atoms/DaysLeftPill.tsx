@@ -1,0 +1,17 @@
+import { Pill } from './Pill';
+import { type ExpiryBand, getExpiryBand } from '../../domain/expiry';
+import { formatDaysLeft } from '../../domain/labels';
+import type { Tone } from '../../theme/colors';
+
+export const BAND_TONES: Record<ExpiryBand, Tone> = {
+    expired: 'danger',
+    thisWeek: 'urgent',
+    thisMonth: 'warning',
+    monthsOut: 'accent',
+};
+
+export function DaysLeftPill({ daysLeft }: { daysLeft: number }) {
+    const band = getExpiryBand(daysLeft);
+
+    return <Pill label={formatDaysLeft(daysLeft)} tone={band ? BAND_TONES[band] : 'neutral'} />;
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { NavArrowRightIcon } from '../../assets/icons';
+import { useColors } from '../../theme/theme';
+import { AppText } from '../atoms/AppText';
+import { Icon } from '../atoms/Icon';
+import { Tappable } from '../atoms/Tappable';
+
+export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
+    title: string;
+    titleColor?: string;
+    /** A string is shown as a hint. */
+    subtitle?: ReactNode;
+    leading?: ReactNode;
+    /** Defaults to a chevron if `onPress` is set; pass null for none. */
+    trailing?: ReactNode;
+    onPress?(): void;
+    isDisabled?: boolean;
+    style?: StyleProp<ViewStyle>;
+}
+
+export function ListRow({
+    title,
+    titleColor,
+    subtitle,
+    leading,
+    trailing,
+    onPress,
+    isDisabled,
+    style,
+    ...accessibilityProps
+}: ListRowProps) {
+    const colors = useColors();
+    const chevron = onPress && <Icon source={NavArrowRightIcon} size={20} color={colors.textSecondary} />;
+    const content = (
+        <>
+            {leading}
+            <View style={styles.text}>
+                <AppText variant="label" color={titleColor}>
+                    {title}
+                </AppText>
+                {typeof subtitle === 'string' ? <AppText variant="hint">{subtitle}</AppText> : subtitle}
+            </View>
+            {trailing === undefined ? chevron : trailing}
+        </>
+    );
+
+    if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
+
+    return (
+        <Tappable disabled={isDisabled} onPress={() => onPress()} style={[styles.row, style]} {...accessibilityProps}>
+            {content}
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        minHeight: 56,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        paddingHorizontal: 12,
+        paddingVertical: 10,
+    },
+    text: { flex: 1 },
+});
