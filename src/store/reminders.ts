@@ -1,5 +1,6 @@
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 
+import { showError } from './errorStore';
 import { createSessionStore } from './sessionStore';
 import { STORED_QUERY_KEY } from './storedQuery';
 import { useOperation } from './useOperation';
@@ -36,4 +37,10 @@ export function useRequestReminderPermission() {
 
 export function useSaveDefaultOffsets() {
     return useOperation(saveDefaultOffsets, 'Couldn’t save your reminders');
+}
+
+export function useOpenHibernationSettings(): () => void {
+    const { reminders } = useServices();
+
+    return () => void reminders.openHibernationSettings().catch(showError);
 }

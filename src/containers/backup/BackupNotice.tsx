@@ -1,0 +1,3 @@
+export function BackupNotice(_props: { onOpenBackup(): void }) {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function BackupRow(_props: { onOpen(): void }) {
+    return null;
+}

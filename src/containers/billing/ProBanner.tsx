@@ -1,0 +1,3 @@
+export function ProBanner(_props: { onUpgrade(): void }) {
+    return null;
+}

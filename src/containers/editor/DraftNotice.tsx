@@ -1,0 +1,3 @@
+export function DraftNotice(_props: { onResume(): void }) {
+    return null;
+}

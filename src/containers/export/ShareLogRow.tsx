@@ -1,0 +1,3 @@
+export function ShareLogRow(_props: { onOpen(): void }) {
+    return null;
+}

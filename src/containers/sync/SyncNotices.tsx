@@ -1,0 +1,3 @@
+export function SyncNotices(_props: { onOpenSync(): void; onOpenDocument(documentId: string): void }) {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function SyncRow(_props: { onOpen(): void; onUpgrade(): void }) {
+    return null;
+}

@@ -1,0 +1,57 @@
+import {
+    DarkTheme,
+    DefaultTheme,
+    NavigationContainer,
+    StackActions,
+    useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTheme } from 'react-native-paper';
+
+import { backupScreens } from './backupScreens';
+import { documentScreens } from './documentScreens';
+import { editorScreens } from './editorScreens';
+import { exportScreens } from './exportScreens';
+import { peopleScreens } from './peopleScreens';
+import { renderScreenLayout } from './renderScreenLayout';
+import { Stack } from './stack';
+import { syncScreens } from './syncScreens';
+import { TabNavigator } from './TabNavigator';
+import { DefaultRemindersScreen } from '../screens/DefaultRemindersScreen';
+import { useTappedReminderStore } from '../store/reminders';
+import type { StackRoutes } from '../types/navigation';
+
+export function RootNavigator() {
+    const { dark, colors } = useTheme();
+    const baseTheme = dark ? DarkTheme : DefaultTheme;
+    const navigationRef = useNavigationContainerRef<StackRoutes>();
+    const [isReady, setIsReady] = useState(false);
+    const tappedDocumentId = useTappedReminderStore((state) => state.documentId);
+
+    useEffect(() => {
+        if (!isReady || !tappedDocumentId) return;
+
+        useTappedReminderStore.setState({ documentId: null });
+        navigationRef.dispatch(StackActions.push('DocumentDetail', { documentId: tappedDocumentId }));
+    }, [isReady, navigationRef, tappedDocumentId]);
+
+    return (
+        <NavigationContainer
+            ref={navigationRef}
+            theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+            onReady={() => setIsReady(true)}
+        >
+            {/* Each container renders its own header, because the title and the actions depend on its state. */}
+            <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                <Stack.Screen name="DefaultReminders" component={DefaultRemindersScreen} />
+                {documentScreens}
+                {editorScreens}
+                {exportScreens}
+                {peopleScreens}
+                {syncScreens}
+                {backupScreens}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

@@ -1,0 +1,4 @@
+export type DocumentRoutes = {
+    DocumentDetail: { documentId: string };
+    TripCheck: undefined;
+};

@@ -1,0 +1,6 @@
+export type EditorRoutes = {
+    DocumentEditor:
+        | { mode: 'add'; personId?: string }
+        | { mode: 'scan' | 'resume' }
+        | { mode: 'edit' | 'renew'; documentId: string };
+};

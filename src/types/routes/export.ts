@@ -1,0 +1,5 @@
+export type ExportRoutes = {
+    ExportPdf: { documentId: string };
+    /** Without `documentId`, lists every entry. */
+    ShareLog: { documentId?: string };
+};
