@@ -1,0 +1,1 @@
+export { createFakeBackupFiles as createBrowserBackupFiles } from '../fakeBackupFiles';

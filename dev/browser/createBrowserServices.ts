@@ -1,0 +1,29 @@
+import { expoCipher } from '../../src/adapters/expoCipher';
+import { expoPhotoPicker } from '../../src/adapters/expoPhotoPicker';
+import type { Services } from '../../src/services/services';
+import { createSharedFakes } from '../createSharedFakes';
+import { createFakeClock } from '../fakeClock';
+import { createFakeKeyStore } from '../fakeKeyStore';
+import { createBrowserBackupFiles } from './browserBackupFiles';
+import { browserFileStore } from './browserFileStore';
+import { browserImageProcessor } from './browserImageProcessor';
+import { browserSharing } from './browserSharing';
+import { browserSqliteDriver } from './browserSqliteDriver';
+import { browserTextRecognizer } from '../ocr/browserTextRecognizer';
+
+export type BrowserServices = ReturnType<typeof createBrowserServices>;
+
+export function createBrowserServices() {
+    return {
+        ...createSharedFakes(createFakeClock(), browserFileStore),
+        backupFiles: createBrowserBackupFiles(),
+        cipher: expoCipher,
+        fileStore: browserFileStore,
+        imageProcessor: browserImageProcessor,
+        keyStore: createFakeKeyStore(localStorage),
+        photoPicker: expoPhotoPicker,
+        sharing: browserSharing,
+        sqliteDriver: browserSqliteDriver,
+        textRecognizer: browserTextRecognizer,
+    } satisfies Services;
+}
