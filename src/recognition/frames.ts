@@ -24,3 +24,15 @@ export function isOverlapping(first: Frame, second: Frame): boolean {
         second.top < first.top + first.height
     );
 }
+
+/** Estimates the frame of the characters from `start` to `end` of a horizontal line of `length` characters. */
+export function sliceFrame(frame: Frame, start: number, end: number, length: number): Frame {
+    const characterWidth = frame.width / length;
+
+    return { ...frame, left: frame.left + start * characterWidth, width: (end - start) * characterWidth };
+}
+
+/** Turns `frame` by 180 degrees about the origin. */
+export function invertFrame({ left, top, width, height }: Frame): Frame {
+    return { left: -left - width, top: -top - height, width, height };
+}

@@ -54,3 +54,7 @@ export function includesSimilar(text: string, pattern: string, maxDistance: numb
 
     return computeDistances(pattern, text, 0).some((distance) => distance <= maxDistance);
 }
+
+export function countMatches(text: string, globalPattern: RegExp): number {
+    return text.match(globalPattern)?.length ?? 0;
+}

@@ -1,0 +1,125 @@
+import { convertToLetters } from './characters';
+import { endsInPossibleFiller, type NameWord, repairWord, UNLIKELY_SEPARATOR } from './nameWords';
+import type { MrzName } from './zone';
+import { type Assessment, createField } from '../confidence';
+import { findPrintedName } from '../printed/nameConfirmation';
+import type { PrintedPage } from '../printed/page';
+import { findBest } from '../ranking';
+import { formatTitleCase, isSimilar } from '../text';
+import type { ExtractedField } from '../types';
+
+const WELL_FORMED_FIELD = /^(?:[A-Z]+(?:<[A-Z]+)*)?(?:<<[A-Z]+(?:<[A-Z]+)*)?<*$/;
+const MISREAD_TRAILING_FILLERS = /(?:<K|<[KLCS]{2,}|[KLCS]{4}|KK|EEE)<*$/;
+const POSSIBLE_GIVEN_NAME_SEPARATOR = /[A-Z]{3}[^CRS]K[A-Z]{4}/;
+/** No name follows this many fillers. */
+const MAX_GAP_LENGTH = 6;
+/** Letters that engines confuse in the MRZ typeface. */
+const CONFUSION_GROUPS = [/[MNHW]/g, /[ODQUVY]/g, /[ITLJ]/g, /[EF]/g, /[PRB]/g, /[CG]/g, /[KX]/g];
+
+/** Without a double filler, a lookalike at the end of the first word is the first half of the separator. */
+function restoreSeparator(text: string, printedWords: string[]): string {
+    const [firstWord = '', secondWord = ''] = text.split('<');
+    const hasSeparator = /<[<KLCS]+<?[^<KLCS]|<<[A-Z]*[^<KLCS]/.test(text);
+
+    if (hasSeparator || printedWords.includes(firstWord) || !/[^KLCS]/.test(secondWord)) return text;
+
+    return text.replace(/^([A-Z]+)[KCS]</, '$1<<');
+}
+
+function readWords(text: string, page: PrintedPage, isClean: boolean): NameWord[] {
+    const context = {
+        printedWords: page.words,
+        printedText: page.lines.map(({ words }) => words.join('')).join('\n'),
+        isClean,
+        readsFillerAsK: /[<KL]K[<KL]|KK/.test(text),
+    };
+    const words = [...text.matchAll(/[A-Z]+/g)].flatMap(({ 0: word, index }) =>
+        repairWord({ text: word, start: index, end: index + word.length }, context)
+    );
+    // Misread fillers can lengthen the separator, but a second long gap is the start of the padding.
+    const [, paddingWord] = words.filter(({ start }, index) => start - (words[index - 1]?.end ?? 0) >= 2);
+    const noiseIndex = words.findIndex((word, index) => {
+        const gapLength = word.start - (words[index - 1]?.end ?? 0);
+        const isAfterName = paddingWord !== undefined && word.start >= paddingWord.start && gapLength >= 3;
+
+        return (isAfterName || gapLength > MAX_GAP_LENGTH) && !(word.text.length > 3 && page.words.includes(word.text));
+    });
+
+    return noiseIndex < 0 ? words : words.slice(0, noiseIndex);
+}
+
+/** The given names start after the longest gap. Some issuers write the whole name as the surname. */
+function findGivenNameIndex(words: NameWord[]): number {
+    const gaps = words.map(({ start }, index) => ({ index, length: start - (words[index - 1]?.end ?? 0) }));
+
+    return findBest(gaps, ({ length }) => (length >= 2 ? length : -Infinity))?.index ?? words.length;
+}
+
+function foldConfusions(word: string): string {
+    return CONFUSION_GROUPS.reduce((text, group, index) => text.replace(group, String(index)), word);
+}
+
+/** Returns `word`, and its parts before and after each letter that may be a filler. */
+function listSpellings(word: string): string[] {
+    const parts = [...word.matchAll(/[KLCSEX]/g)].flatMap(({ index }) => [word.slice(0, index), word.slice(index + 1)]);
+
+    return [word, ...parts.filter((part) => part.length > 3)];
+}
+
+/** Tests whether `word` can be a misread of a printed word: by confused letters, or by one that was lost or added. */
+function resemblesPrintedWord(word: string, printedWords: string[]): boolean {
+    const foldedWord = foldConfusions(word);
+
+    return printedWords.some((printedWord) => {
+        if (word.length < 2 || printedWord.length < Math.max(2, word.length - 1)) return false;
+
+        const foldedPrintedWord = foldConfusions(printedWord);
+
+        if (printedWord.length === word.length) return foldedPrintedWord === foldedWord;
+
+        return isSimilar(printedWord, word, 1) || (word.length > 4 && foldedPrintedWord.includes(foldedWord));
+    });
+}
+
+/** `isCleanZone` is false if another row shows that the engine confused characters. */
+export function extractMrzName(name: MrzName, page: PrintedPage, isCleanZone: boolean): ExtractedField | undefined {
+    const text = convertToLetters(
+        name.text.replace(/\?/g, '').replace(/[<KLCS]{2}[<KLCS\d]*$/, (run) => run.replace(/\d/g, 'C'))
+    );
+    const isClean =
+        name.hasExactLength &&
+        text.length === name.text.length &&
+        WELL_FORMED_FIELD.test(text) &&
+        !MISREAD_TRAILING_FILLERS.test(text);
+    const words = readWords(isClean ? text : restoreSeparator(text, page.words), page, isClean);
+    const lastWord = words.at(-1);
+
+    if (!lastWord) return undefined;
+
+    const wordTexts = words.map((word) => word.text);
+    const givenNameIndex = findGivenNameIndex(words);
+    const [surnames, givenNames] = [wordTexts.slice(0, givenNameIndex), wordTexts.slice(givenNameIndex)];
+    const { confirmedWords, isComplete } = findPrintedName(wordTexts, page);
+    const unconfirmedWords = wordTexts.filter((word) => !confirmedWords.has(word));
+    const mayBeFiller = (word: string) =>
+        UNLIKELY_SEPARATOR.test(word) ||
+        /^[KLCSE]$/.test(word) ||
+        (givenNames.includes(word) && (endsInPossibleFiller(word) || POSSIBLE_GIVEN_NAME_SEPARATOR.test(word))) ||
+        // A misread separator leaves the whole name in the surname.
+        givenNames.length === 0;
+
+    const getAssessment = (): Assessment => {
+        const hasAllParts = isClean || (surnames.length > 0 && givenNames.length > 0);
+
+        if (isComplete && hasAllParts && !words.some(({ isGuessed }) => isGuessed)) return 'sourcesAgree';
+        if (isClean && lastWord.end === text.length) return 'possiblyTruncated';
+        if (unconfirmedWords.flatMap(listSpellings).some((word) => resemblesPrintedWord(word, page.words)))
+            return 'sourcesDisagree';
+
+        const isReliable = isClean && isCleanZone && (text === name.text || unconfirmedWords.length === 0);
+
+        return isReliable && !unconfirmedWords.some(mayBeFiller) ? 'cleanMrz' : 'unconfirmed';
+    };
+
+    return createField(formatTitleCase([...givenNames, ...surnames].join(' ')), name.frame, getAssessment());
+}

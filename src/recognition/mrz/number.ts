@@ -1,0 +1,188 @@
+import { convertToDigits, convertToLetters, getLookalikes, hasValidCheckDigit } from './characters';
+import { encodeNumberField, SHORT_NUMBER_LENGTH } from './composite';
+import type { MrzNumber } from './zone';
+import type { Assessment } from '../confidence';
+import { findBest } from '../ranking';
+import { includesSimilar } from '../text';
+
+/** Most numbers are up to 3 letters followed by digits. */
+const PREFIX_LENGTHS = [1, 2, 3, 0];
+const USUAL_NUMBER = /^[A-Z]{0,3}[\d<]+$/;
+const MIN_NUMBER_LENGTH = 5;
+/** G/6, S/8, L/1 and K/< have the same check digit. This matches such a letter where the other is more likely. */
+const UNLIKELY_LETTER = /^(.{0,2}\d{2,})([GSL])(\d*)$|^(.*\d)(K+)()$/;
+const EQUIVALENT_DIGITS: Record<string, string> = { G: '6', S: '8', L: '1' };
+
+interface NumberContext {
+    /** The template's pattern for the number. */
+    pattern: RegExp | null;
+    printedNumbers: string[];
+    /** True if the zone shows no sign of a misread. */
+    isClean: boolean;
+}
+
+export interface RepairedNumber {
+    value: string;
+    /** `value` as encoded, with fillers and its check digit. */
+    field: string;
+    assessment: Assessment;
+}
+
+function getValue(field: string): string {
+    return field.slice(0, -1).replace(/[<?]/g, '');
+}
+
+/** Issuers disagree on whether the check digit of a long number counts the filler that splits it. */
+function isValidField(field: string): boolean {
+    const isComplete = field.length > SHORT_NUMBER_LENGTH && getValue(field).length >= MIN_NUMBER_LENGTH;
+
+    return isComplete && (hasValidCheckDigit(field) || hasValidCheckDigit(encodeNumberField(field)));
+}
+
+function replaceLetterO(text: string): string {
+    return text.replace(/O/g, '0');
+}
+
+function replaceRoundLetters(text: string): string {
+    return text.replace(/[ODQ]/g, '0');
+}
+
+function listPrefixes(prefix: string): string[] {
+    return [prefix, convertToLetters(prefix), convertToLetters(prefix.replace(/0/g, 'D'))];
+}
+
+/** Returns the fields that differ from `reading` only in letters taken for digits or fillers, or the reverse. */
+function listLookalikeFields(reading: string): string[] {
+    const number = reading.slice(0, -1);
+    const checkCharacter = reading.slice(-1);
+    const checkDigits = /\d/.test(checkCharacter) ? [checkCharacter] : [...getLookalikes(checkCharacter)];
+    const baseNumbers = [
+        replaceLetterO(number),
+        number,
+        replaceLetterO(number).replace(/[<KLCSE]+$/, (run) => '<'.repeat(run.length)),
+    ];
+    const prefixedNumbers = PREFIX_LENGTHS.flatMap((length) =>
+        listPrefixes(number.slice(0, length)).map((prefix) => prefix + convertToDigits(number.slice(length)))
+    );
+    const substitutedNumbers = [
+        ...new Set([replaceLetterO(number), convertToLetters(number.charAt(0)) + convertToDigits(number.slice(1))]),
+    ].flatMap((base) =>
+        [...number].flatMap((character, index) =>
+            [...getLookalikes(character)].map((lookalike) => base.slice(0, index) + lookalike + base.slice(index + 1))
+        )
+    );
+
+    return checkDigits.flatMap((checkDigit) =>
+        [...baseNumbers, ...prefixedNumbers, ...substitutedNumbers].map((variant) => variant + checkDigit)
+    );
+}
+
+/** Returns the printed numbers that resemble `reading`, encoded with its check digit. */
+function listPrintedFields(reading: string, printedNumbers: string[]): string[] {
+    const digits = convertToDigits(reading);
+    const numberLength = Math.max(reading.length - 1, SHORT_NUMBER_LENGTH);
+
+    return printedNumbers
+        .filter(({ length }) => length <= numberLength && length >= getValue(reading).length - 1)
+        .filter((number) => includesSimilar(digits, convertToDigits(number), 2))
+        .map((number) => number.padEnd(numberLength, '<') + digits.slice(-1));
+}
+
+function changesDigit(reading: string, field: string): boolean {
+    return [...reading].some((character, index) => character !== field[index] && /\d\d/.test(character + field[index]));
+}
+
+function hasUnlikelyLetter(value: string, pattern: RegExp | null): boolean {
+    if (!UNLIKELY_LETTER.test(value)) return false;
+
+    const alternative = value
+        .replace(/K+$/, '')
+        .replace(/[GSL](?=\d*$)/, (letter) => EQUIVALENT_DIGITS[letter] ?? letter);
+
+    return pattern?.test(alternative) ?? true;
+}
+
+/** Tests whether a printed number has the shape of `value`, but a letter where `value` has a digit or the reverse. */
+function isPrintedDifferently(value: string, printedNumbers: string[]): boolean {
+    return printedNumbers.some(
+        (number) =>
+            number.length >= value.length - 1 &&
+            convertToDigits(value).includes(convertToDigits(number)) &&
+            !replaceRoundLetters(value).includes(replaceRoundLetters(number))
+    );
+}
+
+function fitsPattern(field: string, { pattern }: NumberContext): boolean {
+    return pattern?.test(getValue(field)) ?? false;
+}
+
+function isSameField(first: string, second: string): boolean {
+    return replaceLetterO(first) === replaceLetterO(second);
+}
+
+/** Returns the variant of `readings` that passes the check digit and that the other evidence supports best. */
+function chooseField(readings: string[], printedFields: string[], context: NumberContext): string | undefined {
+    const [reading = ''] = readings;
+    const candidates = new Set([
+        ...readings.flatMap(listLookalikeFields),
+        ...printedFields.filter((field) => readings.some((item) => !changesDigit(item, field))),
+    ]);
+
+    return findBest([...candidates].filter(isValidField), (field) => {
+        const isPrinted = printedFields.some((printedField) => isSameField(printedField, field));
+        const isDictated = fitsPattern(field, context) && !fitsPattern(reading, context);
+        const isGuess = replaceRoundLetters(field) !== replaceRoundLetters(reading);
+
+        // One guess in ten passes the check digit by chance, so a clean zone admits none without other support.
+        if (isGuess && context.isClean && !isPrinted && !isDictated) return -Infinity;
+
+        return (
+            8 * Number(fitsPattern(field, context)) +
+            4 * Number(isPrinted) +
+            2 * Number(!isGuess) +
+            Number(USUAL_NUMBER.test(field))
+        );
+    });
+}
+
+function assessField(field: string, reading: string, printedFields: string[], context: NumberContext): Assessment {
+    const { pattern, printedNumbers, isClean } = context;
+    const value = getValue(field);
+    const isPrinted = printedFields.some((printedField) => isSameField(printedField, field));
+    const hasValidRival = [reading, ...printedFields].some(
+        (rival) => isValidField(rival) && !isSameField(rival, field) && (!pattern || fitsPattern(rival, context))
+    );
+
+    if (hasValidRival) return printedFields.length > 0 ? 'sourcesDisagree' : 'unconfirmed';
+    if (hasUnlikelyLetter(value, pattern) && !(isPrinted && isClean)) return 'unconfirmed';
+    if (isPrinted) return 'sourcesAgree';
+    if (!isSameField(field, reading)) return isValidField(reading) ? 'unconfirmed' : 'checkDigitFailed';
+    if (isPrintedDifferently(value, printedNumbers)) return 'sourcesDisagree';
+
+    const isDictated = fitsPattern(field, context) && !fitsPattern(reading, context);
+
+    return isClean && (field === reading || isDictated) ? 'cleanMrz' : 'unconfirmed';
+}
+
+/** Repairs the number from its check digit, the pattern and the printed text. A digit never becomes another digit. */
+export function repairNumber({ readings, hasCheckDigit }: MrzNumber, context: NumberContext): RepairedNumber {
+    const { printedNumbers, isClean } = context;
+    const [reading = ''] = readings;
+
+    if (!hasCheckDigit) {
+        const unprintedAssessment = isClean ? 'cleanMrz' : 'unconfirmed';
+        const assessment = printedNumbers.includes(reading) ? 'sourcesAgree' : unprintedAssessment;
+
+        return { value: reading.replace(/[<?]/g, ''), field: reading, assessment };
+    }
+
+    const printedFields = [...new Set(readings.flatMap((item) => listPrintedFields(item, printedNumbers)))];
+    const field = chooseField(readings, printedFields, context);
+
+    if (field)
+        return { value: getValue(field), field, assessment: assessField(field, reading, printedFields, context) };
+
+    const fallbackField = reading.slice(0, 2) + replaceLetterO(reading.slice(2));
+
+    return { value: getValue(fallbackField), field: fallbackField, assessment: 'checkDigitFailed' };
+}
