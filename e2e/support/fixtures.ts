@@ -1,5 +1,12 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+function hideDeveloperOverlays() {
+    const styleSheet = new CSSStyleSheet();
+
+    styleSheet.replaceSync('#dev-controls, .__expo_fast_refresh { display: none !important }');
+    document.adoptedStyleSheets = [styleSheet];
+}
+
 /** Fails every test in which the page throws or makes a request that leaves the local origin. */
 export const test = baseTest.extend({
     async page({ page, baseURL }, runTest) {
@@ -13,6 +20,7 @@ export const test = baseTest.extend({
                 return route.abort();
             }
         );
+        await page.addInitScript(hideDeveloperOverlays);
         page.on('pageerror', (error) => violations.push(`Uncaught ${error.stack}`));
         await runTest(page);
         expect(violations).toEqual([]);
@@ -21,10 +29,9 @@ export const test = baseTest.extend({
 
 export { expect };
 
-/** Opens the preview on Radar, with the developer controls hidden. */
+/** Opens the preview on Radar. */
 export async function openApp(page: Page, { hasSampleFamily = false } = {}) {
     await page.goto(hasSampleFamily ? '/?sample' : '/', { timeout: 170_000 });
-    await page.addStyleTag({ content: '#dev-controls { display: none !important }' });
     await expect(page.getByRole('heading', { name: 'Radar' })).toBeVisible();
 }
 

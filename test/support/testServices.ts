@@ -1,33 +1,10 @@
-import { createFakeImageServices } from './fakeImages';
-import { createMemoryFileStore } from './memoryFileStore';
-import { nodeCipher } from './nodeCipher';
-import { createNodeSqliteDriver } from './nodeSqliteDriver';
-import { createSharedFakes } from '../../dev/createSharedFakes';
-import { createFakeBackupFiles } from '../../dev/fakeBackupFiles';
-import { createFakeClock } from '../../dev/fakeClock';
-import { createFakeKeyStore } from '../../dev/fakeKeyStore';
-import { createFakeSharing } from '../../dev/fakeSharing';
 import { openStorage } from '../../src/storage/openStorage';
+import { createMemoryServices } from './memoryServices';
+import { createNodeSqliteDriver } from './nodeSqliteDriver';
 
-/** One phone with a fresh install. Its clock stands at noon, local time, on 2027-01-10. */
+/** One phone with a fresh install. */
 export function createTestServices() {
-    const fileStore = createMemoryFileStore();
-    const secrets = new Map<string, string>();
-
-    return {
-        ...createSharedFakes(createFakeClock(new Date(2027, 0, 10, 12)), fileStore),
-        ...createFakeImageServices(fileStore),
-        backupFiles: createFakeBackupFiles(),
-        cipher: { ...nodeCipher },
-        fileStore,
-        keyStore: createFakeKeyStore({
-            getItem: (name) => secrets.get(name) ?? null,
-            setItem: (name, value) => secrets.set(name, value),
-            removeItem: (name) => secrets.delete(name),
-        }),
-        sharing: createFakeSharing(fileStore),
-        sqliteDriver: createNodeSqliteDriver(),
-    };
+    return { ...createMemoryServices(), sqliteDriver: createNodeSqliteDriver() };
 }
 
 /** Opens storage for calling operations, with notifications allowed. A reported error fails the operation. */
