@@ -18,8 +18,11 @@ export interface Radar {
     nextBeyondBands: ExpiringDocument | null;
 }
 
-/** The documents that are not archived and have an expiry date, soonest first. */
-export function listExpiringDocuments(
+function compareDaysLeft(left: ExpiringDocument, right: ExpiringDocument): number {
+    return left.daysLeft - right.daysLeft;
+}
+
+function collectExpiringDocuments(
     documents: IdentityDocument[],
     people: Person[],
     today: CalendarDate
@@ -37,24 +40,39 @@ export function listExpiringDocuments(
         }
     }
 
-    return entries.sort((left, right) => left.daysLeft - right.daysLeft);
+    return entries;
+}
+
+/** The documents that are not archived and have an expiry date, soonest first. */
+export function listExpiringDocuments(
+    documents: IdentityDocument[],
+    people: Person[],
+    today: CalendarDate
+): ExpiringDocument[] {
+    return collectExpiringDocuments(documents, people, today).sort(compareDaysLeft);
 }
 
 export function computeRadar(documents: IdentityDocument[], people: Person[], today: CalendarDate): Radar {
-    const radar: Radar = {
-        bands: EXPIRY_BANDS.map((band) => ({ band, entries: [] })),
-        nextAttention: null,
-        nextBeyondBands: null,
+    const entriesByBand: Record<ExpiryBand, ExpiringDocument[]> = {
+        expired: [],
+        thisWeek: [],
+        thisMonth: [],
+        monthsOut: [],
     };
+    let nextBeyondBands: ExpiringDocument | null = null;
 
-    for (const entry of listExpiringDocuments(documents, people, today)) {
-        const entryBand = getExpiryBand(entry.daysLeft);
+    // Most documents are beyond the bands, so only the bands are sorted.
+    for (const entry of collectExpiringDocuments(documents, people, today)) {
+        const band = getExpiryBand(entry.daysLeft);
 
-        if (!entryBand) return { ...radar, nextBeyondBands: entry };
-
-        radar.bands.find(({ band }) => band === entryBand)?.entries.push(entry);
-        if (entry.document.status !== 'renewing') radar.nextAttention ??= entry;
+        if (band) entriesByBand[band].push(entry);
+        else if (!nextBeyondBands || entry.daysLeft < nextBeyondBands.daysLeft) nextBeyondBands = entry;
     }
 
-    return radar;
+    const bands = EXPIRY_BANDS.map((band) => ({ band, entries: entriesByBand[band].sort(compareDaysLeft) }));
+    const nextAttention = bands
+        .flatMap(({ entries }) => entries)
+        .find(({ document }) => document.status !== 'renewing');
+
+    return { bands, nextAttention: nextAttention ?? null, nextBeyondBands };
 }

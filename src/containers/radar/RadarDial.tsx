@@ -40,7 +40,11 @@ function Marker({
             aria-label={label}
             hitSlop={(MIN_TOUCH_SIZE - MARKER_SIZE) / 2}
             onPress={() => (entry ? onOpenDocument(entry.document.id) : onShowBand(band))}
-            style={[styles.marker, { left: dialRadius + x - MARKER_SIZE / 2, top: dialRadius - y - MARKER_SIZE / 2 }]}
+            style={[
+                styles.marker,
+                !entry && styles.groupMarker,
+                { left: dialRadius + x - MARKER_SIZE / 2, top: dialRadius - y - MARKER_SIZE / 2 },
+            ]}
         >
             {entry ? (
                 <Avatar person={entry.person} size={MARKER_SIZE} ringColor={colors.background} />
@@ -106,6 +110,6 @@ const useStyles = createThemedStyles((colors) => ({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: RADII.round,
-        backgroundColor: colors.text,
     },
+    groupMarker: { backgroundColor: colors.text },
 }));
