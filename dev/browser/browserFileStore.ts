@@ -1,3 +1,5 @@
+import { base64 } from '@scure/base';
+
 import type { FileStore } from '../../src/services/fileStore';
 
 const openCache = () => caches.open('validay-files');
@@ -23,6 +25,7 @@ export const browserFileStore: FileStore = {
     },
 
     readTemporaryFile: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+    readTemporaryFileBase64: async (uri) => base64.encode(await browserFileStore.readTemporaryFile(uri)),
     writeTemporaryFile: async (fileName, bytes) =>
         `${URL.createObjectURL(new Blob([bytes.slice()]))}#${encodeURIComponent(fileName)}`,
     deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri.replace(/#.*/, '')),

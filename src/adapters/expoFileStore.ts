@@ -51,6 +51,7 @@ export const expoFileStore: FileStore = {
     },
 
     readTemporaryFile: async (uri) => new File(uri).bytes(),
+    readTemporaryFileBase64: async (uri) => new File(uri).base64(),
 
     async writeTemporaryFile(fileName, bytes) {
         const safeFileName = fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-');

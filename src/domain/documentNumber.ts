@@ -1,6 +1,6 @@
 const SEPARATORS = /[\s./#\-\u00ad\u200b-\u2015\u2212]/g;
-const VISIBLE_CHARACTER_COUNT = 4;
-const MASK_CHARACTER = '•';
+export const VISIBLE_CHARACTER_COUNT = 4;
+export const MASK_CHARACTER = '•';
 
 /** The form that patterns match and that duplicate detection compares. */
 export function normalizeDocumentNumber(text: string): string {

@@ -10,6 +10,8 @@ export interface FileStore {
     listFiles(directory: string): Promise<string[]>;
 
     readTemporaryFile(uri: string): Promise<Uint8Array>;
+    /** Encodes natively, which keeps page-sized data off the JavaScript thread. */
+    readTemporaryFileBase64(uri: string): Promise<string>;
     /** Returns the `uri` of a new file whose last path segment is `fileName`. */
     writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
     /** Resolves if the file is absent. */

@@ -18,6 +18,7 @@ export function createMemoryFileStore() {
         deleteFile: async (path) => void files.delete(path),
         listFiles: async (directory) => [...files.keys()].filter((path) => path.startsWith(`${directory}/`)),
         readTemporaryFile: async (uri) => readEntry(temporaryFiles, uri),
+        readTemporaryFileBase64: async (uri) => Buffer.from(readEntry(temporaryFiles, uri)).toString('base64'),
         async writeTemporaryFile(fileName, bytes) {
             const uri = `file:///cache/${++temporaryFileCount}/${fileName}`;
 
