@@ -11,3 +11,10 @@ export class ExpectedError extends Error {
 export function getUserMessage(error: unknown, fallbackMessage = 'Something went wrong. Please try again.'): string {
     return error instanceof ExpectedError ? error.userMessage : fallbackMessage;
 }
+
+/** Rejects a storage call from a task that outlived its session. */
+export class StorageClosedError extends Error {}
+
+export function isCausedByClosedStorage(error: unknown): boolean {
+    return error instanceof StorageClosedError || (error instanceof Error && isCausedByClosedStorage(error.cause));
+}

@@ -1,5 +1,5 @@
 import { createSessionStore } from './sessionStore';
-import { ExpectedError, getUserMessage } from '../domain/errors';
+import { ExpectedError, getUserMessage, isCausedByClosedStorage } from '../domain/errors';
 
 interface ErrorState {
     error: { title: string; message: string } | null;
@@ -12,6 +12,8 @@ export function showError(
     error: unknown,
     title = error instanceof ExpectedError ? 'That didn’t work' : 'Something went wrong'
 ): void {
+    if (isCausedByClosedStorage(error)) return;
+
     const message = getUserMessage(error, 'Nothing was lost. Check that your phone has free storage, then try again.');
 
     useErrorStore.setState({ error: { title, message } });
