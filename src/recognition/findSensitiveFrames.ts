@@ -1,4 +1,5 @@
 import { isOverlapping, mergeFrames } from './frames';
+import { TD1_LENGTH, TD2_LENGTH, TD3_LENGTH } from './mrz/characters';
 import { includesSimilar } from './text';
 import { normalizeDocumentNumber } from '../domain/documentNumber';
 import type { Frame, OcrLine } from '../domain/image';
@@ -13,8 +14,8 @@ const MIN_INNER_LENGTH = 5;
 const FILLER = /[<>«»‹›]/;
 const MRZ_CONTENT = /[<>«»‹›].*[<>«»‹›]|[A-Z0-9]«|[KLC]{6}|\d{6}[MF]\d{6}|^(?=(?:\D*\d){12})[A-Z0-9<]{26,}$/;
 const MIN_MRZ_FRAGMENT_LENGTH = 8;
-/** The distance between MRZ rows, in line heights, with a margin. */
-const MRZ_ROW_SPACING = 2.2;
+/** The distance between MRZ rows, in character widths, with a margin. */
+const MRZ_ROW_SPACING = 2.7;
 
 function foldText(text: string): string {
     return [...normalizeDocumentNumber(text)]
@@ -45,21 +46,32 @@ function isMrzText(text: string): boolean {
     return compactText.length >= MIN_MRZ_FRAGMENT_LENGTH && MRZ_CONTENT.test(compactText);
 }
 
-/** Extends the frame of an MRZ line over the adjacent rows, which the engine may have missed or garbled. */
-function extendOverAdjacentRows({ text, frame }: OcrLine): Frame {
+/**
+ * Extends the frame of an MRZ line over the rest of the zone, which the engine may have missed or garbled: along the
+ * text to the length of a full row, and across it over the rows before and after.
+ */
+function extendOverZone({ text, frame }: OcrLine): Frame {
     const { left, top, width, height } = frame;
-    // The frame of a tilted line is taller than its text, so the character width bounds the line height.
-    const lineHeight = Math.min(width, height, (2 * Math.max(width, height)) / text.length);
-    const margin = lineHeight * MRZ_ROW_SPACING;
-    const [horizontalMargin, verticalMargin] = width >= height ? [lineHeight, margin] : [margin, lineHeight];
-    const extendedLeft = Math.max(0, left - horizontalMargin);
-    const extendedTop = Math.max(0, top - verticalMargin);
+    const characterCount = text.replace(/\s/g, '').length;
+    const characterWidth = Math.max(width, height) / characterCount;
+    const isFullRow = [TD1_LENGTH, TD2_LENGTH].includes(characterCount);
+    const alongMargin = characterWidth * (1 + (isFullRow ? 0 : Math.max(0, TD3_LENGTH - characterCount)));
+    const isCardRow = Math.abs(characterCount - TD1_LENGTH) <= 2 && !/^\d{6}|^[IAC].*\d{3}/.test(text);
+    const rowSpacing = characterWidth * MRZ_ROW_SPACING;
+    // The name row of a card is the last of three, and the number is in the first.
+    const marginBefore = isCardRow ? 2 * rowSpacing : rowSpacing;
+    const margins =
+        width >= height
+            ? { left: alongMargin, right: alongMargin, top: marginBefore, bottom: rowSpacing }
+            : { left: marginBefore, right: marginBefore, top: alongMargin, bottom: alongMargin };
+    const extendedLeft = Math.max(0, left - margins.left);
+    const extendedTop = Math.max(0, top - margins.top);
 
     return {
         left: extendedLeft,
         top: extendedTop,
-        width: left + width + horizontalMargin - extendedLeft,
-        height: top + height + verticalMargin - extendedTop,
+        width: left + width + margins.right - extendedLeft,
+        height: top + height + margins.bottom - extendedTop,
     };
 }
 
@@ -77,7 +89,7 @@ function findMrzFrames(lines: OcrLine[]): Frame[] {
         .map((mrzLine) => {
             const rowFrames = lines.map(({ frame }) => frame).filter((frame) => isInSameRow(mrzLine.frame, frame));
 
-            return mergeFrames([extendOverAdjacentRows(mrzLine), ...rowFrames]);
+            return mergeFrames([extendOverZone(mrzLine), ...rowFrames]);
         });
 }
 

@@ -11,9 +11,9 @@ export function splitWords(text: string): string[] {
         .map((word) => word.toUpperCase());
 }
 
-/** Removes the E of the MRZ transliterations of Ä, Ö, Ø and Ü, and the second A of Å, so both spellings compare equal. */
+/** Reduces the MRZ transliterations of Ä, Ö, Ø, Ü and Å to one letter. A final E stays: it may be a misread filler. */
 export function foldTransliteration(word: string): string {
-    return word.replace(/([AOU])E/g, '$1').replace(/AA/g, 'A');
+    return word.replace(/([AOU])E(?!$)/g, '$1').replace(/AA/g, 'A');
 }
 
 export function formatTitleCase(name: string): string {

@@ -12,7 +12,7 @@ import { getNumberPattern } from '../printed/number';
 import type { PrintedPage } from '../printed/page';
 import type { Extraction } from '../types';
 
-interface MrzContext {
+export interface MrzContext {
     page: PrintedPage;
     /** The template that the zone indicates. */
     template: Template;

@@ -1,16 +1,15 @@
-import { convertToDigits, convertToLetters, getLookalikes, hasValidCheckDigit } from './characters';
+import { convertToDigits, hasValidCheckDigit } from './characters';
 import { encodeNumberField, SHORT_NUMBER_LENGTH } from './composite';
+import { changesDigit, isLookalike, listLookalikeFields, replaceLetterO, replaceRoundLetters } from './numberVariants';
 import type { MrzNumber } from './zone';
 import type { Assessment } from '../confidence';
 import { findBest } from '../ranking';
 import { includesSimilar } from '../text';
 
-/** Most numbers are up to 3 letters followed by digits. */
-const PREFIX_LENGTHS = [1, 2, 3, 0];
 const USUAL_NUMBER = /^[A-Z]{0,3}[\d<]+$/;
 const MIN_NUMBER_LENGTH = 5;
 /** G/6, S/8, L/1 and K/< have the same check digit. This matches such a letter where the other is more likely. */
-const UNLIKELY_LETTER = /^(.{0,2}\d{2,})([GSL])(\d*)$|^(.*\d)(K+)()$/;
+const UNLIKELY_LETTER = /^(.{0,2}\d+)([GSL])(\d*)$|^(.*\d)(K+)()$/;
 const EQUIVALENT_DIGITS: Record<string, string> = { G: '6', S: '8', L: '1' };
 
 interface NumberContext {
@@ -39,44 +38,6 @@ function isValidField(field: string): boolean {
     return isComplete && (hasValidCheckDigit(field) || hasValidCheckDigit(encodeNumberField(field)));
 }
 
-function replaceLetterO(text: string): string {
-    return text.replace(/O/g, '0');
-}
-
-function replaceRoundLetters(text: string): string {
-    return text.replace(/[ODQ]/g, '0');
-}
-
-function listPrefixes(prefix: string): string[] {
-    return [prefix, convertToLetters(prefix), convertToLetters(prefix.replace(/0/g, 'D'))];
-}
-
-/** Returns the fields that differ from `reading` only in letters taken for digits or fillers, or the reverse. */
-function listLookalikeFields(reading: string): string[] {
-    const number = reading.slice(0, -1);
-    const checkCharacter = reading.slice(-1);
-    const checkDigits = /\d/.test(checkCharacter) ? [checkCharacter] : [...getLookalikes(checkCharacter)];
-    const baseNumbers = [
-        replaceLetterO(number),
-        number,
-        replaceLetterO(number).replace(/[<KLCSE]+$/, (run) => '<'.repeat(run.length)),
-    ];
-    const prefixedNumbers = PREFIX_LENGTHS.flatMap((length) =>
-        listPrefixes(number.slice(0, length)).map((prefix) => prefix + convertToDigits(number.slice(length)))
-    );
-    const substitutedNumbers = [
-        ...new Set([replaceLetterO(number), convertToLetters(number.charAt(0)) + convertToDigits(number.slice(1))]),
-    ].flatMap((base) =>
-        [...number].flatMap((character, index) =>
-            [...getLookalikes(character)].map((lookalike) => base.slice(0, index) + lookalike + base.slice(index + 1))
-        )
-    );
-
-    return checkDigits.flatMap((checkDigit) =>
-        [...baseNumbers, ...prefixedNumbers, ...substitutedNumbers].map((variant) => variant + checkDigit)
-    );
-}
-
 /** Returns the printed numbers that resemble `reading`, encoded with its check digit. */
 function listPrintedFields(reading: string, printedNumbers: string[]): string[] {
     const digits = convertToDigits(reading);
@@ -86,10 +47,6 @@ function listPrintedFields(reading: string, printedNumbers: string[]): string[] 
         .filter(({ length }) => length <= numberLength && length >= getValue(reading).length - 1)
         .filter((number) => includesSimilar(digits, convertToDigits(number), 2))
         .map((number) => number.padEnd(numberLength, '<') + digits.slice(-1));
-}
-
-function changesDigit(reading: string, field: string): boolean {
-    return [...reading].some((character, index) => character !== field[index] && /\d\d/.test(character + field[index]));
 }
 
 function hasUnlikelyLetter(value: string, pattern: RegExp | null): boolean {
@@ -145,8 +102,9 @@ function chooseField(readings: string[], printedFields: string[], context: Numbe
     });
 }
 
-function assessField(field: string, reading: string, printedFields: string[], context: NumberContext): Assessment {
+function assessField(field: string, readings: string[], printedFields: string[], context: NumberContext): Assessment {
     const { pattern, printedNumbers, isClean } = context;
+    const [reading = ''] = readings;
     const value = getValue(field);
     const isPrinted = printedFields.some((printedField) => isSameField(printedField, field));
     const hasValidRival = [reading, ...printedFields].some(
@@ -155,7 +113,8 @@ function assessField(field: string, reading: string, printedFields: string[], co
 
     if (hasValidRival) return printedFields.length > 0 ? 'sourcesDisagree' : 'unconfirmed';
     if (hasUnlikelyLetter(value, pattern) && !(isPrinted && isClean)) return 'unconfirmed';
-    if (isPrinted) return 'sourcesAgree';
+    // A misread printed number also passes one time in ten, so it confirms only what the MRZ resembles.
+    if (isPrinted) return readings.some((item) => isLookalike(item, field)) ? 'sourcesAgree' : 'sourcesDisagree';
     if (!isSameField(field, reading)) return isValidField(reading) ? 'unconfirmed' : 'checkDigitFailed';
     if (isPrintedDifferently(value, printedNumbers)) return 'sourcesDisagree';
 
@@ -180,7 +139,7 @@ export function repairNumber({ readings, hasCheckDigit }: MrzNumber, context: Nu
     const field = chooseField(readings, printedFields, context);
 
     if (field)
-        return { value: getValue(field), field, assessment: assessField(field, reading, printedFields, context) };
+        return { value: getValue(field), field, assessment: assessField(field, readings, printedFields, context) };
 
     const fallbackField = reading.slice(0, 2) + replaceLetterO(reading.slice(2));
 

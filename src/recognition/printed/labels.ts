@@ -5,12 +5,13 @@ export type LabelKind = 'number' | 'birth' | 'issue' | 'expiry' | 'surname' | 'g
 
 export interface Label extends Span {
     kind: LabelKind;
+    followsValue?: boolean;
 }
 
 /** Labels that any document may print, separated by `|`. A template adds its own for the number and two dates. */
 const COMMON_LABELS: Record<LabelKind, string> = {
     number: 'passport no|passport number|document no|document number|doc no|licence no|license no|licence number|license number|card no|card number|permit no|visa no|id no|id number|DL|DLN|LIC|LIC no|DL no',
-    birth: 'date of birth|birth date|DOB|born|date de naissance|DDN|ne le|nee le|Geburtsdatum|Geburtstag|fecha de nacimiento|data de nascimento|data nascimento|data di nascita|geboortedatum|data urodzenia|出生日期|出生|生年月日|생년월일|जन्म तिथि|تاريخ الميلاد',
+    birth: 'date of birth|birth date|DOB|born|date de naissance|DDN|ne le|nee le|Geburtsdatum|Geburtstag|nacimiento|data de nascimento|data nascimento|data di nascita|geboortedatum|data urodzenia|出生日期|出生|生年月日|日生|생년월일|जन्म तिथि|تاريخ الميلاد',
     issue: 'date of issue|issue date|issued|issued on|issuing date|ISS|valid from|date de delivrance|Ausstellungsdatum|fecha de expedicion|签发日期',
     expiry: 'date of expiry|expiry|expiration|expires|EXP|valid until|valid to|valid till|valid thru|valable jusqu|gultig bis|fecha de caducidad|有效期至',
     surname:
@@ -35,6 +36,8 @@ const AAMVA_COUNTRIES = ['US', 'CA'];
 const MIN_FUSED_LENGTH = 6;
 /** No word starts with these, so they also match when fused with their value. */
 const LABEL_ABBREVIATIONS = ['DL', 'LN', 'FN'];
+/** Japanese documents print "born" and "valid until" after the date. */
+const TRAILING_LABELS = ['日生', 'まで有効'];
 const SEPARATORS = /[\s!-/:-@[-`{-~°’]+/g;
 
 interface LabelMatcher {
@@ -92,6 +95,7 @@ export function findLabels(line: PrintedLine, template: Template | null): Label[
     const labels = [...line.text.matchAll(matcher.pattern)].map(({ 0: text, index }) => ({
         ...createSpan(line, index, index + text.length),
         kind: matcher.kindsByText.get(text.replace(SEPARATORS, '')) ?? 'other',
+        followsValue: TRAILING_LABELS.includes(text),
     }));
 
     matchersByTemplate.set(template, matcher);

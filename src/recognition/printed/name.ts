@@ -12,6 +12,8 @@ import type { ExtractedField } from '../types';
 /** A run of letters with the punctuation of names. */
 const NAME_TEXT = /[A-Z\u00c0-\u024f\u3040-\ud7af][A-Z\u00c0-\u024f\u3040-\ud7af ,.'’-]*/g;
 
+const TITLE = /^(?:MR|MRS|MS|MISS|MX|DR)\.? /i;
+
 interface PrintedName extends Span {
     text: string;
 }
@@ -46,6 +48,7 @@ function formatName(parts: PrintedName[]): string {
     const text = parts
         .map((part) => part.text)
         .join(' ')
+        .replace(TITLE, '')
         .replace(/^([^,]+),(.+)$/, parts.length === 1 ? '$2 $1' : '$1 $2')
         // An initial that the engine joined to the previous word.
         .replace(/([A-Z]{3})([A-Z]\.)/g, '$1 $2');
@@ -58,7 +61,8 @@ export function extractPrintedName(page: PrintedPage): ExtractedField | undefine
     const names = page.lines.flatMap(findNames);
     const labelledNames = labelValues(names, page.labels);
     const findName = (kind: LabelKind) => labelledNames.find((name) => name.kind === kind && name.isAdjacent)?.value;
-    const givenNames = findName('givenNames');
+    // Beside a surname, "Name" labels the given names, and beside given names the surname.
+    const givenNames = findName('givenNames') ?? (findName('surname') && findName('fullName'));
     const surname = findName('surname') ?? findName('fullName') ?? (givenNames && findNameAbove(givenNames, names));
     const parts = [givenNames, surname].filter((part) => part !== undefined);
 

@@ -10,9 +10,10 @@ import { countMatches, splitWords } from '../text';
 /** A longer line is running text or noise. The limit also bounds the work of the regular expressions. */
 const MAX_LINE_LENGTH = 200;
 const MIN_NUMBER_LENGTH = 5;
-/** A word with a digit or a lookalike of one. It may have a short prefix and continue in groups: `ZS 000 177`. */
+/** A number may have a short prefix and continue in groups: `ZS 000 177`. */
 const NUMBER_WORD = /[A-Z\d*][A-Z\d*/-]*/g;
 const MAX_GROUP_COUNT = 5;
+const LICENCE_LEGEND = /4A\.\D{4,}4B\.\D{4}|^1\.\D{4,}2\.\D{4,}3\.\D{4}/;
 
 export interface PrintedNumber extends Span {
     /** Without separators. */
@@ -95,10 +96,14 @@ export function analyzePage(ocrLines: OcrLine[], template: Template | null, refe
             return line;
         });
 
+    // The back of a European licence explains the field numbers, and its dates belong to the vehicle categories.
+    const hasLegend = template?.docType === 'driving_licence' && lines.some(({ text }) => LICENCE_LEGEND.test(text));
+    const fieldLines = hasLegend ? [] : lines;
+
     return {
-        lines,
-        labels: lines.flatMap(({ labels }) => labels),
-        dates: lines.flatMap(({ dates }) => dates),
+        lines: fieldLines,
+        labels: fieldLines.flatMap(({ labels }) => labels),
+        dates: fieldLines.flatMap(({ dates }) => dates),
         numbers: lines.flatMap(findNumbers),
         words: [...new Set(lines.flatMap(({ words }) => words))],
     };

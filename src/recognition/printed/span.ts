@@ -37,7 +37,11 @@ export function createSpan(line: PrintedLine, start: number, end: number): Span 
 }
 
 /** Returns how far `value` is from `label`, in line heights. A value follows its label or is below it. */
-export function getLabelDistance(label: Span, value: Span): number {
+export function getLabelDistance(label: Span & { followsValue?: boolean }, value: Span): number {
+    if (label.followsValue) {
+        return label.line === value.line && value.end <= label.start ? (label.start - value.end) / 100 : Infinity;
+    }
+
     if (label.line === value.line) {
         return value.start >= label.end ? (value.start - label.end) / 100 : REVERSED_ORDER_PENALTY + 1;
     }
