@@ -1,10 +1,17 @@
 import { Stack } from './stack';
 import { DocumentDetailScreen } from '../screens/DocumentDetailScreen';
+import { PageViewerScreen } from '../screens/PageViewerScreen';
 import { TripCheckScreen } from '../screens/TripCheckScreen';
 
 export const documentScreens = (
     <Stack.Group>
         <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
+        {/* The back swipe would compete with panning a page. */}
+        <Stack.Screen
+            name="PageViewer"
+            component={PageViewerScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
+        />
         <Stack.Screen name="TripCheck" component={TripCheckScreen} />
     </Stack.Group>
 );

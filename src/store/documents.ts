@@ -1,6 +1,7 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
 
 import { useOperationContext } from './session';
+import { showSuccess } from './snackbarStore';
 import { createStoredQuery } from './storedQuery';
 import { useOperation } from './useOperation';
 import type { IdentityDocument } from '../domain/records';
@@ -30,6 +31,10 @@ export function useAddExpiryDayReminder() {
     return useOperation(addExpiryDayReminder, 'Couldn’t add the reminder');
 }
 
+/** Shows its own snackbar, because the screen that starts a deletion is unmounted before it finishes. */
 export function useDeleteDocument() {
-    return useOperation(deleteDocument, 'Couldn’t delete this document');
+    return useOperation(async (context, documentId: string) => {
+        await deleteDocument(context, documentId);
+        showSuccess('Document deleted');
+    }, 'Couldn’t delete this document');
 }

@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +31,17 @@ export function BottomSheet({ title, onClose, isClosing, children }: BottomSheet
     const duration = useReducedMotion() ? 0 : 180;
     const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
     const [contentHeight, setContentHeight] = useState(0);
+    const hasClosedRef = useRef(false);
+
+    // A second tap restarts the closing animation, and the library then reports both the interrupted and the new one.
+    function handleClose() {
+        if (hasClosedRef.current) return;
+
+        hasClosedRef.current = true;
+        onClose();
+    }
+
+    useEffect(() => Keyboard.dismiss(), []);
 
     // `open` animates to the current `height`, so it runs again after the content is measured.
     useEffect(() => {
@@ -46,7 +57,7 @@ export function BottomSheet({ title, onClose, isClosing, children }: BottomSheet
             closeDuration={duration}
             draggable
             closeOnPressBack
-            onClose={onClose}
+            onClose={handleClose}
             customModalProps={{ statusBarTranslucent: true, navigationBarTranslucent: true, 'aria-label': title }}
             customStyles={{ wrapper: styles.scrim, container: styles.sheet, draggableIcon: styles.handle }}
         >

@@ -1,0 +1,59 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { DocumentNumberLine, formatShortNumber } from './DocumentNumberLine';
+import { AppText } from '../../components/atoms/AppText';
+import { BAND_TONES } from '../../components/atoms/DaysLeftPill';
+import { DocumentTypeIcon } from '../../components/atoms/DocumentTypeIcon';
+import { Pill } from '../../components/atoms/Pill';
+import { ListRow } from '../../components/molecules/ListRow';
+import type { CalendarDate } from '../../domain/calendarDate';
+import { getCountryName } from '../../domain/countries';
+import { formatMonthYear } from '../../domain/dateFormat';
+import { getDaysBetween, getExpiryBand } from '../../domain/expiry';
+import { formatDaysLeft } from '../../domain/labels';
+import type { IdentityDocument } from '../../domain/records';
+import { useToday } from '../../store/todayStore';
+import { getTemplate } from '../../templates/lookup';
+import type { Tone } from '../../theme/colors';
+
+/** Above this font scale the status moves below the title, which would otherwise break inside words. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
+/** A status with a `tone` is shown as a pill. */
+function getRowStatus({ status, expiryDate }: IdentityDocument, today: CalendarDate): { label: string; tone?: Tone } {
+    if (status === 'archived') return { label: 'Archived', tone: 'neutral' };
+    if (status === 'renewing') return { label: 'Renewing', tone: 'accent' };
+    if (!expiryDate) return { label: 'No expiry' };
+
+    const daysLeft = getDaysBetween(today, expiryDate);
+    const band = getExpiryBand(daysLeft);
+
+    if (!band) return { label: formatMonthYear(expiryDate) };
+
+    return { label: band === 'expired' ? 'Expired' : formatDaysLeft(daysLeft), tone: BAND_TONES[band] };
+}
+
+/** Has no outline: put it in a card. */
+export function DocumentRow({ document, onPress }: { document: IdentityDocument; onPress(): void }) {
+    const { title, country, docNumber, templateId } = document;
+    const { label, tone } = getRowStatus(document, useToday());
+    const isStatusInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+    const status = tone ? <Pill label={label} tone={tone} /> : <AppText variant="hint">{label}</AppText>;
+    const spokenNumber = formatShortNumber(docNumber).replace('••••', '').replace(' ', 'ending in ');
+
+    return (
+        <ListRow
+            aria-label={[title, country && getCountryName(country), spokenNumber, label].filter(Boolean).join(', ')}
+            leading={<DocumentTypeIcon docType={getTemplate(templateId).docType} />}
+            title={title}
+            subtitle={
+                <>
+                    <DocumentNumberLine document={document} />
+                    {!isStatusInline && <View style={{ alignItems: 'flex-start', marginTop: 4 }}>{status}</View>}
+                </>
+            }
+            trailing={isStatusInline ? status : null}
+            onPress={onPress}
+        />
+    );
+}
