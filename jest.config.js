@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
     '@noble',
     '@scure',
     'typeorm',
+    'webdav',
     'color',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
