@@ -27,7 +27,7 @@ export function PageImage({ filePath, variant, label, contentFit = 'contain', st
             {uri && (
                 <Image
                     source={{ uri }}
-                    alt=""
+                    accessibilityLabel=""
                     cachePolicy="none"
                     contentFit={contentFit}
                     draggable={false}
