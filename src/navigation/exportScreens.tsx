@@ -4,7 +4,8 @@ import { ShareLogScreen } from '../screens/ShareLogScreen';
 
 export const exportScreens = (
     <Stack.Group>
-        <Stack.Screen name="ExportPdf" component={ExportPdfScreen} />
+        {/* Limits the iOS back swipe to the edge, where it does not compete with dragging a box. */}
+        <Stack.Screen name="ExportPdf" component={ExportPdfScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="ShareLog" component={ShareLogScreen} />
     </Stack.Group>
 );

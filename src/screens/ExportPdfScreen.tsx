@@ -1,6 +1,6 @@
-import { ScreenLayout } from '../components/molecules/ScreenLayout';
+import { ExportPdfContainer } from '../containers/export/ExportPdfContainer';
 import type { StackScreenProps } from '../types/navigation';
 
-export function ExportPdfScreen({ navigation }: StackScreenProps<'ExportPdf'>) {
-    return <ScreenLayout header={{ title: 'ExportPdf', onBack: navigation.goBack }}>{null}</ScreenLayout>;
+export function ExportPdfScreen({ navigation, route }: StackScreenProps<'ExportPdf'>) {
+    return <ExportPdfContainer documentId={route.params.documentId} onClose={navigation.goBack} />;
 }

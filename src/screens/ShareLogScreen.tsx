@@ -1,6 +1,12 @@
-import { ScreenLayout } from '../components/molecules/ScreenLayout';
+import { ShareLogContainer } from '../containers/export/ShareLogContainer';
 import type { StackScreenProps } from '../types/navigation';
 
-export function ShareLogScreen({ navigation }: StackScreenProps<'ShareLog'>) {
-    return <ScreenLayout header={{ title: 'ShareLog', onBack: navigation.goBack }}>{null}</ScreenLayout>;
+export function ShareLogScreen({ navigation, route }: StackScreenProps<'ShareLog'>) {
+    return (
+        <ShareLogContainer
+            documentId={route.params.documentId}
+            onExport={(documentId) => navigation.navigate('ExportPdf', { documentId })}
+            onBack={navigation.goBack}
+        />
+    );
 }

@@ -1,0 +1,53 @@
+import { getCountryName } from '../countries';
+import { formatDate } from '../dateFormat';
+import { getDocumentFields } from '../documentValidation';
+import type { IdentityDocument } from '../records';
+import type { FieldDef, Template } from '../template';
+import { includesPhrase } from './textMasking';
+
+/** The document's country is offered like a field. The colon keeps its key apart from the templates' keys. */
+const COUNTRY_FIELD = { key: 'document:country', label: 'Issued by', kind: 'text', role: 'none' } as const;
+
+/** A single letter, such as the sex, also occurs in unrelated text. */
+export const MIN_PHRASE_LENGTH = 2;
+
+export interface ExportField extends Pick<FieldDef, 'key' | 'label' | 'kind' | 'role' | 'isIdentifier'> {
+    /** In stored form. */
+    value: string;
+    /** In display form, not masked. */
+    text: string;
+}
+
+/** Returns the fields that have a value. */
+export function listExportFields(document: IdentityDocument, template: Template): ExportField[] {
+    const fields = getDocumentFields(template, document.customFields).flatMap((field): ExportField[] => {
+        const value = document.values[field.key];
+        const isIdentifier = field.isIdentifier || field.role === 'docNumber';
+
+        return value
+            ? [{ ...field, isIdentifier, value, text: field.kind === 'date' ? formatDate(value) : value }]
+            : [];
+    });
+    const countryName = document.country && getCountryName(document.country);
+
+    return countryName ? [...fields, { ...COUNTRY_FIELD, value: countryName, text: countryName }] : fields;
+}
+
+export function listIdentifiers(fields: ExportField[]): string[] {
+    return fields.filter(({ isIdentifier }) => isIdentifier).map(({ value }) => value);
+}
+
+/** The parts of a value that each reveal it: a name is recognizable by one word. */
+export function listPhrases({ role, text }: ExportField): string[] {
+    return (role === 'holderName' ? text.split(/[\s,]+/) : [text]).filter(({ length }) => length >= MIN_PHRASE_LENGTH);
+}
+
+/** Tests whether a recognized line shows the value. A date matches by its day and its year, in any format. */
+export function isFieldInLine(field: ExportField, lineText: string): boolean {
+    if (field.kind !== 'date') return listPhrases(field).some((phrase) => includesPhrase(lineText, phrase));
+
+    const [year = 0, , day = 0] = field.value.split('-').map(Number);
+    const numbers = (lineText.match(/\d+/g) ?? []).map(Number);
+
+    return numbers.includes(day) && (numbers.includes(year) || numbers.includes(year % 100));
+}
