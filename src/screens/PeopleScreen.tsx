@@ -1,5 +1,13 @@
-import { ScreenLayout } from '../components/molecules/ScreenLayout';
+import { PeopleContainer } from '../containers/people/PeopleContainer';
+import type { TabScreenProps } from '../types/navigation';
 
-export function PeopleScreen() {
-    return <ScreenLayout header={{ title: 'People' }}>{null}</ScreenLayout>;
+export function PeopleScreen({ navigation }: TabScreenProps<'People'>) {
+    return (
+        <PeopleContainer
+            onOpenPerson={(personId) => navigation.navigate('PersonDetail', { personId })}
+            onOpenDocument={(documentId) => navigation.navigate('DocumentDetail', { documentId })}
+            onAddPerson={() => navigation.navigate('PersonForm', {})}
+            onUpgrade={(reason) => navigation.navigate('Upgrade', { reason })}
+        />
+    );
 }

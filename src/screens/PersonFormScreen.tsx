@@ -1,6 +1,12 @@
-import { ScreenLayout } from '../components/molecules/ScreenLayout';
+import { PersonFormContainer } from '../containers/people/PersonFormContainer';
 import type { StackScreenProps } from '../types/navigation';
 
-export function PersonFormScreen({ navigation }: StackScreenProps<'PersonForm'>) {
-    return <ScreenLayout header={{ title: 'PersonForm', onBack: navigation.goBack }}>{null}</ScreenLayout>;
+export function PersonFormScreen({ navigation, route }: StackScreenProps<'PersonForm'>) {
+    return (
+        <PersonFormContainer
+            personId={route.params.personId}
+            onClose={navigation.goBack}
+            onLimitReached={() => navigation.replace('Upgrade', { reason: 'addPerson' })}
+        />
+    );
 }

@@ -1,6 +1,15 @@
-import { ScreenLayout } from '../components/molecules/ScreenLayout';
+import { UpgradeContainer } from '../containers/billing/UpgradeContainer';
 import type { StackScreenProps } from '../types/navigation';
 
-export function UpgradeScreen({ navigation }: StackScreenProps<'Upgrade'>) {
-    return <ScreenLayout header={{ title: 'Upgrade', onBack: navigation.goBack }}>{null}</ScreenLayout>;
+export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>) {
+    const { reason } = route.params;
+    const continuations = {
+        addPerson: () => navigation.replace('PersonForm', {}),
+        readOnly: navigation.goBack,
+        sync: () => navigation.popTo('Sync'),
+    };
+
+    return (
+        <UpgradeContainer reason={reason} onClose={navigation.goBack} onContinue={reason && continuations[reason]} />
+    );
 }

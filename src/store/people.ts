@@ -5,7 +5,7 @@ import { useOperationContext } from './session';
 import { createStoredQuery } from './storedQuery';
 import { useOperation } from './useOperation';
 import type { Person } from '../domain/records';
-import { getReadOnlyPersonIds } from '../domain/tierLimits';
+import { canAddPerson, getReadOnlyPersonIds } from '../domain/tierLimits';
 import type { OperationContext } from '../operations/context';
 import { deletePerson } from '../operations/deletePerson';
 import { savePerson } from '../operations/savePerson';
@@ -26,6 +26,10 @@ export function usePerson(personId: string | undefined): Person | undefined {
 
 export function useReadOnlyPersonIds(): Set<string> {
     return getReadOnlyPersonIds(usePeople(), useEntitlement().isPro);
+}
+
+export function useCanAddPerson(): boolean {
+    return canAddPerson(usePeople().length, useEntitlement().isPro);
 }
 
 export function useSavePerson() {

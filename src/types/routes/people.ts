@@ -1,5 +1,8 @@
+export type UpgradeReason = 'addPerson' | 'readOnly' | 'sync';
+
 export type PeopleRoutes = {
-    /** Without `personId`, adds a person. */
+    PersonDetail: { personId: string };
+    /** Without `personId`, adds a person; at the free-tier limit it opens `Upgrade` first. */
     PersonForm: { personId?: string };
-    Upgrade: { reason?: 'addPerson' | 'readOnly' | 'sync' };
+    Upgrade: { reason?: UpgradeReason };
 };
