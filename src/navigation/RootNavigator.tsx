@@ -18,7 +18,9 @@ import { Stack } from './stack';
 import { syncScreens } from './syncScreens';
 import { TabNavigator } from './TabNavigator';
 import { DefaultRemindersScreen } from '../screens/DefaultRemindersScreen';
+import { useLockStatus } from '../store/lock';
 import { useTappedReminderStore } from '../store/reminders';
+import { useRestoreRequestStore } from '../store/session';
 import type { StackRoutes } from '../types/navigation';
 
 export function RootNavigator() {
@@ -27,13 +29,23 @@ export function RootNavigator() {
     const navigationRef = useNavigationContainerRef<StackRoutes>();
     const [isReady, setIsReady] = useState(false);
     const tappedDocumentId = useTappedReminderStore((state) => state.documentId);
+    const isRestoreRequested = useRestoreRequestStore((state) => state.isRestoreRequested);
+    // A tap can arrive while the app is still covered, and a lock that follows would discard the pushed screen.
+    const canNavigate = useLockStatus() === 'unlocked' && isReady;
 
     useEffect(() => {
-        if (!isReady || !tappedDocumentId) return;
+        if (!canNavigate || !tappedDocumentId) return;
 
         useTappedReminderStore.setState({ documentId: null });
         navigationRef.dispatch(StackActions.push('DocumentDetail', { documentId: tappedDocumentId }));
-    }, [isReady, navigationRef, tappedDocumentId]);
+    }, [canNavigate, navigationRef, tappedDocumentId]);
+
+    useEffect(() => {
+        if (!canNavigate || !isRestoreRequested) return;
+
+        useRestoreRequestStore.setState({ isRestoreRequested: false });
+        navigationRef.navigate('Restore');
+    }, [canNavigate, isRestoreRequested, navigationRef]);
 
     return (
         <NavigationContainer

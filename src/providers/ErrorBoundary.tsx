@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
 
 import { WarningTriangleIcon } from '../assets/icons';
@@ -11,6 +12,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
 
     static getDerivedStateFromError() {
         return { hasError: true };
+    }
+
+    componentDidCatch() {
+        hideSplashScreen();
     }
 
     render() {

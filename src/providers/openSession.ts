@@ -4,7 +4,7 @@ import type { OperationContext } from '../operations/context';
 import type { Services } from '../services/services';
 import { openStorage } from '../storage/openStorage';
 import { entitlementSetting } from '../storage/settings/entitlementSetting';
-import { lockEnabledSetting } from '../storage/settings/lockSettings';
+import { lockEnabledSetting, lockOfferAnsweredSetting } from '../storage/settings/lockSettings';
 import { defaultOffsetsSetting } from '../storage/settings/reminderSettings';
 import { createDocumentsQuery } from '../store/documents';
 import { showError } from '../store/errorStore';
@@ -19,6 +19,11 @@ export interface OpenSession {
     queryClient: QueryClient;
 }
 
+/** Never rejects: a connection that fails to close must not prevent an erase or the next launch. */
+export function closeSession(context: OperationContext): Promise<void> {
+    return context.database.close().catch(() => undefined);
+}
+
 /** Opens storage and loads what the first screen needs, so that it renders without a loading state. */
 export async function openSession(services: Services): Promise<OpenSession> {
     const context = { ...(await openStorage(services)), services, reportError: (error: unknown) => showError(error) };
@@ -27,13 +32,19 @@ export async function openSession(services: Services): Promise<OpenSession> {
     resetSessionStores();
     updateToday(services.clock.getNow());
 
-    await Promise.all([
-        queryClient.prefetchQuery(createPeopleQuery(context)),
-        queryClient.prefetchQuery(createDocumentsQuery(context)),
-        queryClient.prefetchQuery(createSettingQuery(context, lockEnabledSetting)),
-        queryClient.prefetchQuery(createSettingQuery(context, entitlementSetting)),
-        queryClient.prefetchQuery(createSettingQuery(context, defaultOffsetsSetting)),
-    ]);
+    try {
+        await Promise.all([
+            queryClient.fetchQuery(createPeopleQuery(context)),
+            queryClient.fetchQuery(createDocumentsQuery(context)),
+            queryClient.fetchQuery(createSettingQuery(context, lockEnabledSetting)),
+            queryClient.fetchQuery(createSettingQuery(context, lockOfferAnsweredSetting)),
+            queryClient.fetchQuery(createSettingQuery(context, entitlementSetting)),
+            queryClient.fetchQuery(createSettingQuery(context, defaultOffsetsSetting)),
+        ]);
+    } catch (error) {
+        await closeSession(context);
+        throw error;
+    }
 
     return { context, queryClient };
 }

@@ -1,13 +1,46 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+
 import { deleteAllPageFiles } from './pageStore';
+import type { Entitlement } from '../domain/records';
+import type { FileStore } from '../services/fileStore';
 import { SECRET_NAMES } from '../services/keyStore';
 import type { Services } from '../services/services';
 
-/** Deletes everything that the app keeps on the device. The database must be closed. */
-export async function eraseStorage({ sqliteDriver, fileStore, keyStore, reminders }: Services): Promise<void> {
-    await reminders.cancelAll();
+/** While this file exists, storage is erased before it opens. It holds the entitlement that outlives the erase. */
+const ERASE_MARKER_PATH = 'erase.json';
+
+export class EraseError extends Error {}
+
+/** After this resolves, the erase completes at the next `openStorage`, however often it is interrupted. */
+export function writeEraseMarker(fileStore: FileStore, entitlement: Entitlement): Promise<void> {
+    return fileStore.writeFile(ERASE_MARKER_PATH, utf8ToBytes(JSON.stringify(entitlement)));
+}
+
+export function deleteEraseMarker(fileStore: FileStore): Promise<void> {
+    return fileStore.deleteFile(ERASE_MARKER_PATH);
+}
+
+/** Deletes the keys first, which makes whatever an interruption leaves behind unreadable. */
+async function eraseStorage({ sqliteDriver, fileStore, keyStore, reminders }: Services): Promise<void> {
+    for (const name of SECRET_NAMES) await keyStore.deleteSecret(name);
+
+    await fileStore.purgeTemporaryFiles();
     await sqliteDriver.deleteDatabase();
     await deleteAllPageFiles(fileStore);
-    await fileStore.purgeTemporaryFiles();
+    await reminders.cancelAll();
+}
 
-    for (const name of SECRET_NAMES) await keyStore.deleteSecret(name);
+/** Returns the entitlement to keep, or null if no erase is pending. The database must be closed. */
+export async function runPendingErase(services: Services): Promise<Entitlement | null> {
+    const { fileStore } = services;
+
+    if (!(await fileStore.hasFile(ERASE_MARKER_PATH))) return null;
+
+    try {
+        await eraseStorage(services);
+
+        return JSON.parse(new TextDecoder().decode(await fileStore.readFile(ERASE_MARKER_PATH)));
+    } catch (cause) {
+        throw new EraseError('Failed to complete the pending erase', { cause });
+    }
 }

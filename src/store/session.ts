@@ -1,13 +1,17 @@
 import { createContext, use } from 'react';
 
+import { createSessionStore } from './sessionStore';
 import type { OperationContext } from '../operations/context';
 
 /** Exists while storage is open. */
 export interface Session {
     context: OperationContext;
-    /** Closes storage, erases everything on the device and starts a new session. */
+    /** Erases everything on the device but the entitlement, and starts a new session. If it rejects, nothing is erased. */
     eraseAndRestart(): Promise<void>;
 }
+
+/** Set when the recovery screen asks for a restore, until the navigator is mounted and opens it. */
+export const useRestoreRequestStore = createSessionStore(() => ({ isRestoreRequested: false }));
 
 export const SessionContext = createContext<Session | null>(null);
 

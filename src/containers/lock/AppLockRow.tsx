@@ -1,3 +1,16 @@
+import { useLockSwitch } from './useLockSwitch';
+import { SwitchRow } from '../../components/molecules/SettingRow';
+import { lockEnabledSetting } from '../../storage/settings/lockSettings';
+import { useSetting } from '../../store/settings';
+
 export function AppLockRow() {
-    return null;
+    const isLockEnabled = useSetting(lockEnabledSetting);
+    const { icon, summary, switchLock, dialog } = useLockSwitch();
+
+    return (
+        <>
+            <SwitchRow icon={icon} title="App lock" subtitle={summary} isOn={isLockEnabled} onChange={switchLock} />
+            {dialog}
+        </>
+    );
 }
