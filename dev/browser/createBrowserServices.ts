@@ -4,6 +4,7 @@ import type { Services } from '../../src/services/services';
 import { createSharedFakes } from '../createSharedFakes';
 import { createFakeClock } from '../fakeClock';
 import { createFakeKeyStore } from '../fakeKeyStore';
+import { createBrowserAuthenticator } from './browserAuthenticator';
 import { createBrowserBackupFiles } from './browserBackupFiles';
 import { browserFileStore } from './browserFileStore';
 import { browserImageProcessor } from './browserImageProcessor';
@@ -16,6 +17,7 @@ export type BrowserServices = ReturnType<typeof createBrowserServices>;
 export function createBrowserServices() {
     return {
         ...createSharedFakes(createFakeClock(), browserFileStore),
+        authenticator: createBrowserAuthenticator(),
         backupFiles: createBrowserBackupFiles(),
         cipher: expoCipher,
         fileStore: browserFileStore,
