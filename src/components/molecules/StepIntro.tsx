@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../../theme/theme';
+import { AppText } from '../atoms/AppText';
+import type { IconSource } from '../atoms/Icon';
+import { IconBadge } from '../atoms/IconBadge';
+
+/** The icon, title and explanation at the top of one step of a flow. */
+export function StepIntro({ icon, title, message }: { icon: IconSource; title: string; message: string }) {
+    const colors = useColors();
+
+    return (
+        <View style={styles.intro}>
+            <IconBadge icon={icon} shape="disc" size={56} />
+            <AppText variant="title" role="heading" isCentered>
+                {title}
+            </AppText>
+            <AppText color={colors.textSecondary} isCentered>
+                {message}
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    intro: { alignItems: 'center', gap: 8, paddingTop: 4 },
+});
