@@ -1,5 +1,11 @@
-import { ScreenLayout } from '../components/molecules/ScreenLayout';
+import { DocumentsContainer } from '../containers/documents/DocumentsContainer';
+import type { TabScreenProps } from '../types/navigation';
 
-export function DocumentsScreen() {
-    return <ScreenLayout header={{ title: 'Documents' }}>{null}</ScreenLayout>;
+export function DocumentsScreen({ navigation }: TabScreenProps<'Documents'>) {
+    return (
+        <DocumentsContainer
+            onOpenDocument={(documentId) => navigation.navigate('DocumentDetail', { documentId })}
+            onAddDocument={() => navigation.navigate('DocumentEditor', { mode: 'add' })}
+        />
+    );
 }

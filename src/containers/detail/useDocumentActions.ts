@@ -2,6 +2,7 @@ import type { RoundAction } from './RoundActions';
 import {
     ArchiveIcon,
     BadgeCheckIcon,
+    CalendarPlusIcon,
     EditPencilIcon,
     ListIcon,
     RefreshDoubleIcon,
@@ -11,7 +12,9 @@ import {
     XmarkIcon,
 } from '../../assets/icons';
 import type { SheetOption } from '../../components/molecules/OptionSheet';
+import { hasCalendarEvent } from '../../domain/calendarFile';
 import type { DocumentStatus, IdentityDocument } from '../../domain/records';
+import { useExportCalendar } from '../../store/calendar';
 import { useSetDocumentStatus } from '../../store/documents';
 import { showSuccess } from '../../store/snackbarStore';
 
@@ -33,6 +36,7 @@ interface DocumentActionOptions extends DocumentActionCallbacks {
 export function useDocumentActions(document: IdentityDocument, options: DocumentActionOptions) {
     const { isReadOnly, hasSuccessor } = options;
     const statusMutation = useSetDocumentStatus();
+    const calendarExport = useExportCalendar();
     const isArchived = document.status === 'archived';
 
     function createStatusHandler(status: DocumentStatus, successMessage: string) {
@@ -53,6 +57,12 @@ export function useDocumentActions(document: IdentityDocument, options: Document
         hint: 'Stops reminders and takes it off Radar',
         icon: ArchiveIcon,
         onPress: createStatusHandler('archived', 'Document archived'),
+    };
+    const calendarAction = {
+        label: 'Add to calendar',
+        hint: 'The expiry date, without the number',
+        icon: CalendarPlusIcon,
+        onPress: () => calendarExport.mutate({ documentId: document.id }),
     };
     const renewalActions = [
         document.status === 'renewing'
@@ -75,6 +85,7 @@ export function useDocumentActions(document: IdentityDocument, options: Document
         { label: 'Export PDF', icon: ShareIosIcon, onPress: options.onExportPdf },
     ];
     const menuOptions: SheetOption[] = [
+        ...(hasCalendarEvent(document) ? [calendarAction] : []),
         { label: 'Share log', hint: 'What left this phone, and when', icon: ListIcon, onPress: options.onOpenShareLog },
         ...(isReadOnly ? [] : archiveActions),
         { label: 'Delete', icon: TrashIcon, isDestructive: true, onPress: options.onDelete },
