@@ -10,6 +10,15 @@ export type TaggedRecord =
     | { kind: 'page'; record: Page }
     | { kind: 'shareLogEntry'; record: ShareLogEntry };
 
+export interface RecordReference {
+    kind: RecordKind;
+    id: string;
+}
+
+export function getReference({ kind, record }: TaggedRecord): RecordReference {
+    return { kind, id: record.id };
+}
+
 /** Returns a string that is unique across kinds, for use as a map key. */
 export function getRecordKey(kind: RecordKind, id: string): string {
     return `${kind}/${id}`;

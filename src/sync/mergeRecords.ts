@@ -2,7 +2,7 @@ import type { EntityManager } from 'typeorm';
 
 import { repairInvariants } from './repairInvariants';
 import type { Person } from '../domain/records';
-import { getRecordKey, type TaggedRecord } from '../domain/taggedRecord';
+import { getRecordKey, getReference, type TaggedRecord } from '../domain/taggedRecord';
 import type { Change } from '../operations/commitChange';
 import { readSetting, writeSetting } from '../storage/repositories/settingRepository';
 import { findRecords, writeRecord } from '../storage/repositories/taggedRecordRepository';
@@ -38,8 +38,7 @@ export async function mergeRecords(
     { winsTies = false, owners = [] }: MergeOptions = {}
 ): Promise<TaggedRecord[]> {
     const { manager, obsoleteFilePaths } = change;
-    const references = incomingRecords.map(({ kind, record }) => ({ kind, id: record.id }));
-    const storedRecords = await findRecords(manager, references);
+    const storedRecords = await findRecords(manager, incomingRecords.map(getReference));
     const livePeople = [...selectLivePeople([...storedRecords.values(), ...incomingRecords]), ...owners];
     const writtenRecords: TaggedRecord[] = [];
     const restoredPersonIds: string[] = [];

@@ -30,6 +30,10 @@ const STATEMENTS = [
         text TEXT NOT NULL, systemNotificationId TEXT NOT NULL
     )`,
     'CREATE TABLE settings (key TEXT PRIMARY KEY, json TEXT NOT NULL)',
+    `CREATE TABLE synced_versions (
+        kind TEXT NOT NULL, id TEXT NOT NULL, updatedAt TEXT NOT NULL, deviceId TEXT NOT NULL,
+        isTombstone BOOLEAN NOT NULL, objectId TEXT NOT NULL, imageObjectId TEXT, PRIMARY KEY (kind, id)
+    )`,
 ];
 
 export class CreateTables implements MigrationInterface {

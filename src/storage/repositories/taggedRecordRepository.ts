@@ -1,7 +1,13 @@
 import { type EntityManager, In } from 'typeorm';
 
 import type { VersionedRecord } from '../../domain/records';
-import { getRecordKey, RECORD_KINDS, type RecordKind, type TaggedRecord } from '../../domain/taggedRecord';
+import {
+    getRecordKey,
+    RECORD_KINDS,
+    type RecordKind,
+    type RecordReference,
+    type TaggedRecord,
+} from '../../domain/taggedRecord';
 import { documentEntity } from '../entities/documentEntity';
 import { pageEntity } from '../entities/pageEntity';
 import { personEntity } from '../entities/personEntity';
@@ -35,7 +41,7 @@ export async function listAllRecords(manager: EntityManager): Promise<TaggedReco
 /** Returns the stored records among `references` by `getRecordKey`. Includes tombstones. */
 export async function findRecords(
     manager: EntityManager,
-    references: { kind: RecordKind; id: string }[]
+    references: RecordReference[]
 ): Promise<Map<string, TaggedRecord>> {
     const records = new Map<string, TaggedRecord>();
 

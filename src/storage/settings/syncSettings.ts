@@ -2,10 +2,8 @@ import type { Timestamp } from '../../domain/records';
 import type { SyncAccount, SyncStoreError } from '../../services/syncStore';
 import type { Setting } from '../repositories/settingRepository';
 
-/** Why a downloaded object was refused. */
-export type RejectionCode = 'damaged' | 'wrongKey' | 'newerVersion';
-
-export type SyncErrorCode = SyncStoreError['code'] | RejectionCode | 'generationChanged' | 'unexpected';
+export type SyncErrorCode =
+    SyncStoreError['code'] | 'damaged' | 'wrongKey' | 'newerVersion' | 'generationChanged' | 'unexpected';
 
 /** Identifies the store that this device has joined. The account is in secret `syncCredentials`. */
 export interface SyncConnection {

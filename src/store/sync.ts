@@ -1,0 +1,138 @@
+import { type QueryClient, useSuspenseQuery } from '@tanstack/react-query';
+
+import { useOperationContext } from './session';
+import { createSessionStore } from './sessionStore';
+import { createSettingQuery, useSetting } from './settings';
+import { createStoredQuery, refreshStoredQueries } from './storedQuery';
+import { useOperation } from './useOperation';
+import type { OperationContext } from '../operations/context';
+import { reconcileReminders } from '../operations/reconcileReminders';
+import type { SyncAccount } from '../services/syncStore';
+import { readSetting } from '../storage/repositories/settingRepository';
+import { listPendingRecords } from '../storage/repositories/syncedVersionRepository';
+import { syncStateSetting } from '../storage/settings/syncSettings';
+import { connectSync, disconnectSync, inspectAccount, wipeCloud } from '../sync/connection';
+import type { SyncProgress } from '../sync/engine/syncRun';
+import { loadKeyring } from '../sync/keys/keyring';
+import type { RecoveryKey } from '../sync/keys/recoveryKey';
+import { createSyncScheduler, type SyncScheduler } from '../sync/scheduler';
+import { getSyncErrorCode } from '../sync/syncErrors';
+import { patchSyncState, readSyncState } from '../sync/syncState';
+
+interface SyncActivity {
+    scheduler: SyncScheduler | null;
+    isRunning: boolean;
+    progress: SyncProgress | null;
+}
+
+const useSyncStore = createSessionStore<SyncActivity>(() => ({ scheduler: null, isRunning: false, progress: null }));
+
+/** Creates the session's scheduler. The caller stops it when the session closes. */
+export function startSyncScheduler(context: OperationContext, queryClient: QueryClient): SyncScheduler {
+    let hasMerged = false;
+
+    const scheduler = createSyncScheduler(context, {
+        onRunStart: () => useSyncStore.setState({ isRunning: true }),
+        onProgress: (progress) => useSyncStore.setState({ progress }),
+        onMerge: () => void (hasMerged = true),
+        async onRunEnd() {
+            if (hasMerged) {
+                hasMerged = false;
+                await refreshStoredQueries(queryClient);
+                await reconcileReminders(context).catch(context.reportError);
+            } else {
+                const { queryKey } = createSettingQuery(context, syncStateSetting);
+
+                await queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+            }
+
+            useSyncStore.setState({ isRunning: false, progress: null });
+        },
+    });
+
+    useSyncStore.setState({ scheduler });
+
+    return scheduler;
+}
+
+export function getSyncScheduler(): SyncScheduler {
+    const { scheduler } = useSyncStore.getState();
+
+    if (!scheduler) throw new Error('getSyncScheduler was called before startSyncScheduler');
+
+    return scheduler;
+}
+
+export function useIsSyncRunning(): boolean {
+    return useSyncStore((state) => state.isRunning);
+}
+
+export function useSyncProgress(): SyncProgress | null {
+    return useSyncStore((state) => state.progress);
+}
+
+/** The stored sync state, with the number of records that wait for upload. */
+export function useSyncState() {
+    // The key extends that of the setting's query, so both are invalidated together.
+    const key = ['setting', syncStateSetting.key, 'pendingChanges'];
+    const query = createStoredQuery(useOperationContext(), key, async (manager) => {
+        const state = await readSetting(manager, syncStateSetting);
+
+        return { ...state, pendingChanges: state.enabled ? (await listPendingRecords(manager)).length : 0 };
+    });
+
+    return useSuspenseQuery(query).data;
+}
+
+export interface AccountInspection {
+    account: SyncAccount;
+    /** Null if the store is empty. */
+    requiredKeyId: string | null;
+    /** The key to connect with, if this device already has it. */
+    key: RecoveryKey | undefined;
+}
+
+/** While sync has no connection, being signed out is also stored, so that Settings shows it. */
+async function inspectAccountAndKeys(context: OperationContext, account: SyncAccount): Promise<AccountInspection> {
+    const { connection } = await readSyncState(context);
+
+    if (!connection) await patchSyncState(context, { lastError: null });
+
+    const requiredKeyId = await inspectAccount(context.services, account).catch(async (error) => {
+        if (!connection && getSyncErrorCode(error) === 'notSignedIn') {
+            await patchSyncState(context, { lastError: 'notSignedIn' });
+        }
+
+        throw error;
+    });
+    const keys = await loadKeyring(context.services.keyStore);
+
+    return { account, requiredKeyId, key: keys.find(({ keyId }) => !requiredKeyId || keyId === requiredKeyId) };
+}
+
+export function useInspectAccount() {
+    return useOperation(inspectAccountAndKeys, null);
+}
+
+export function useConnectSync() {
+    return useOperation(
+        (context, { account, key }: { account: SyncAccount; key: RecoveryKey }) =>
+            getSyncScheduler().interruptWith(() => connectSync(context, account, key)),
+        null
+    );
+}
+
+export function useDisconnectSync() {
+    return useOperation(
+        (context) => getSyncScheduler().interruptWith(() => disconnectSync(context)),
+        'Couldn’t turn off sync'
+    );
+}
+
+/** `wipeCloud` stops sync, erases the cloud's objects and turns sync off. It rejects with an `ExpectedError`. */
+export function useWipeCloud(): { isSyncEnabled: boolean; wipeCloud(): Promise<void> } {
+    const { connection } = useSetting(syncStateSetting);
+    const { mutateAsync } = useOperation((context) => getSyncScheduler().interruptWith(() => wipeCloud(context)), null);
+
+    return { isSyncEnabled: connection !== null, wipeCloud: () => mutateAsync() };
+}
