@@ -2,6 +2,8 @@ import { Stack } from './stack';
 import { DocumentDetailScreen } from '../screens/DocumentDetailScreen';
 import { PageViewerScreen } from '../screens/PageViewerScreen';
 import { TripCheckScreen } from '../screens/TripCheckScreen';
+import { TripDestinationScreen } from '../screens/TripDestinationScreen';
+import { TripResultScreen } from '../screens/TripResultScreen';
 
 export const documentScreens = (
     <Stack.Group>
@@ -13,5 +15,7 @@ export const documentScreens = (
             options={{ animation: 'fade', gestureEnabled: false }}
         />
         <Stack.Screen name="TripCheck" component={TripCheckScreen} />
+        <Stack.Screen name="TripDestination" component={TripDestinationScreen} />
+        <Stack.Screen name="TripResult" component={TripResultScreen} />
     </Stack.Group>
 );

@@ -15,7 +15,7 @@ export function DocumentDetailScreen({ navigation, route }: StackScreenProps<'Do
             onOpenShareLog={() => navigation.navigate('ShareLog', { documentId })}
             onOpenPage={(pageIndex) => navigation.navigate('PageViewer', { documentId, pageIndex })}
             onOpenDocument={(otherDocumentId) => navigation.push('DocumentDetail', { documentId: otherDocumentId })}
-            onCheckTrip={() => navigation.navigate('TripCheck', undefined, { pop: true })}
+            onCheckTrip={() => navigation.navigate('TripCheck')}
             onUpgrade={() => navigation.navigate('Upgrade', { reason: 'readOnly' })}
         />
     );

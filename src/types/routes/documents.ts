@@ -1,5 +1,9 @@
+import type { Trip } from '../../domain/trip/trip';
+
 export type DocumentRoutes = {
     DocumentDetail: { documentId: string };
     PageViewer: { documentId: string; pageIndex: number };
-    TripCheck: undefined;
+    TripCheck: { destination: string } | undefined;
+    TripDestination: undefined;
+    TripResult: Trip;
 };

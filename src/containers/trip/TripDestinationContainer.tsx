@@ -1,0 +1,13 @@
+import { ScreenLayout } from '../../components/molecules/ScreenLayout';
+import { useDocuments } from '../../store/documents';
+import { CountryList } from '../shared/CountryList';
+
+export function TripDestinationContainer({ onBack, onSelect }: { onBack(): void; onSelect(code: string): void }) {
+    const documentCountries = new Set(useDocuments().flatMap(({ country }) => country ?? []));
+
+    return (
+        <ScreenLayout header={{ title: 'Destination', onBack }} isScrollable={false}>
+            <CountryList pinnedCodes={[...documentCountries]} onSelect={onSelect} />
+        </ScreenLayout>
+    );
+}
