@@ -1,6 +1,6 @@
-import { ScreenLayout } from '../components/molecules/ScreenLayout';
+import { BackupContainer } from '../containers/backup/BackupContainer';
 import type { StackScreenProps } from '../types/navigation';
 
 export function BackupScreen({ navigation }: StackScreenProps<'Backup'>) {
-    return <ScreenLayout header={{ title: 'Backup', onBack: navigation.goBack }}>{null}</ScreenLayout>;
+    return <BackupContainer onBack={navigation.goBack} onRestore={() => navigation.navigate('Restore')} />;
 }
