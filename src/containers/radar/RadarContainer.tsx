@@ -12,6 +12,7 @@ import { useDocuments } from '../../store/documents';
 import { usePeople } from '../../store/people';
 import { useToday } from '../../store/todayStore';
 import { BackupNotice } from '../backup/BackupNotice';
+import { RestoreNotice } from '../backup/RestoreNotice';
 import { DraftNotice } from '../editor/DraftNotice';
 import { LockOfferNotice } from '../lock/LockOfferNotice';
 import { ReminderNotice } from '../reminders/ReminderNotice';
@@ -35,6 +36,7 @@ export function RadarContainer(props: RadarContainerProps) {
     const topNotices = (
         <>
             <DraftNotice onResume={props.onResumeDraft} />
+            <RestoreNotice onOpenRestore={props.onRestore} />
             <SyncNotices onOpenSync={props.onOpenSync} onOpenDocument={props.onOpenDocument} />
             <ReminderNotice hasDocuments={documents.length > 0} />
         </>
