@@ -1,7 +1,8 @@
-import { formatDateInput } from './dateFormat';
+import type { CalendarDate } from './calendarDate';
+import { formatDate, formatDateInput } from './dateFormat';
 import { type DateOrder, NO_EXPIRY_YEAR, parseDateInput } from './dateInput';
 import { isValidDocumentNumber, normalizeDocumentNumber } from './documentNumber';
-import { countCharacters, MAX_FIELD_VALUE_LENGTH } from './limits';
+import { countCharacters, MAX_FIELD_VALUE_LENGTH, MAX_TITLE_LENGTH } from './limits';
 import type { IdentityDocument } from './records';
 import type { FieldDef, Template } from './template';
 
@@ -114,4 +115,45 @@ export function findDuplicateDocument(
             getTemplate(document.templateId).docType === getTemplate(candidate.templateId).docType &&
             normalizeDocumentNumber(document.docNumber) === documentNumber
     );
+}
+
+/** The key of the title's error. No field has this key. */
+export const TITLE_KEY = 'title';
+
+interface DocumentFormInput extends ParseOptions {
+    title: string;
+    fields: FieldDef[];
+    values: Record<string, string>;
+    /** The expiry date of the document that this one renews. */
+    oldExpiryDate: CalendarDate | null;
+}
+
+/** Validates the whole form. A value without a field, which a newer release may have stored, is kept as it is. */
+export function parseDocumentForm(input: DocumentFormInput): ParsedFields & { title: string } {
+    const { fields, oldExpiryDate } = input;
+    const { values, errors } = parseFieldValues(fields, input.values, input);
+    const title = input.title.normalize('NFC').trim();
+    const titleError = validateLabel(title, 'Enter a title.');
+    const unknownEntries = Object.entries(input.values).filter(
+        ([key, value]) => value !== '' && !fields.some((field) => field.key === key)
+    );
+
+    if (titleError) errors[TITLE_KEY] = titleError;
+
+    if (oldExpiryDate && values.expiryDate && values.expiryDate <= oldExpiryDate) {
+        const message = `The new expiry date must be after the old one, ${formatDate(oldExpiryDate)}.`;
+
+        errors.expiryDate = { code: 'dateOrder', message };
+    }
+
+    return { title, values: { ...Object.fromEntries(unknownEntries), ...values }, errors };
+}
+
+/** Validates a trimmed title or custom field label. */
+export function validateLabel(label: string, requiredMessage: string): FieldError | null {
+    if (label === '') return { code: 'required', message: requiredMessage };
+
+    return countCharacters(label) > MAX_TITLE_LENGTH
+        ? { code: 'tooLong', message: `Use ${MAX_TITLE_LENGTH} characters or fewer.` }
+        : null;
 }

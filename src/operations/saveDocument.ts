@@ -52,35 +52,37 @@ async function savePages(change: Change, { id: documentId, pages, removedPageIds
     }
 }
 
-/** Creates or updates a document. Creating one with `replacesId` archives that document in the same transaction. */
+/** Creates or updates a document. Creating one with `replacesId` archives that document. */
+export async function applyDocumentInput(change: Change, input: DocumentInput): Promise<IdentityDocument> {
+    const { manager, now } = change;
+    const { pages, removedPageIds, ...content } = input;
+    const storedDocument = await findDocument(manager, input.id);
+    const updatedAt = getNextUpdatedAt(now, storedDocument?.updatedAt);
+    const document: IdentityDocument = {
+        status: 'active',
+        renewalStartedAt: null,
+        createdAt: updatedAt,
+        deletedAt: null,
+        ...storedDocument,
+        ...content,
+        docNumber: input.values.docNumber ?? '',
+        issueDate: input.values.issueDate ?? null,
+        expiryDate: input.values.expiryDate ?? null,
+        updatedAt,
+    };
+
+    await assertPersonEditable(manager, input.personId);
+
+    if (input.replacesId && !storedDocument) {
+        await patchDocument(change, await requireDocument(manager, input.replacesId), { status: 'archived' });
+    }
+
+    await writeDocument(manager, document);
+    await savePages(change, input);
+
+    return document;
+}
+
 export function saveDocument(context: OperationContext, input: DocumentInput): Promise<IdentityDocument> {
-    return commitChange(context, async (change) => {
-        const { manager, now } = change;
-        const { pages, removedPageIds, ...content } = input;
-        const storedDocument = await findDocument(manager, input.id);
-        const updatedAt = getNextUpdatedAt(now, storedDocument?.updatedAt);
-        const document: IdentityDocument = {
-            status: 'active',
-            renewalStartedAt: null,
-            createdAt: updatedAt,
-            deletedAt: null,
-            ...storedDocument,
-            ...content,
-            docNumber: input.values.docNumber ?? '',
-            issueDate: input.values.issueDate ?? null,
-            expiryDate: input.values.expiryDate ?? null,
-            updatedAt,
-        };
-
-        await assertPersonEditable(manager, input.personId);
-
-        if (input.replacesId && !storedDocument) {
-            await patchDocument(change, await requireDocument(manager, input.replacesId), { status: 'archived' });
-        }
-
-        await writeDocument(manager, document);
-        await savePages(change, input);
-
-        return document;
-    });
+    return commitChange(context, (change) => applyDocumentInput(change, input));
 }
