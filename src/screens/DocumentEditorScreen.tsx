@@ -1,6 +1,15 @@
-import { ScreenLayout } from '../components/molecules/ScreenLayout';
+import { EditorContainer } from '../containers/editor/EditorContainer';
 import type { StackScreenProps } from '../types/navigation';
 
-export function DocumentEditorScreen({ navigation }: StackScreenProps<'DocumentEditor'>) {
-    return <ScreenLayout header={{ title: 'DocumentEditor', onBack: navigation.goBack }}>{null}</ScreenLayout>;
+export function DocumentEditorScreen({ navigation, route: { params } }: StackScreenProps<'DocumentEditor'>) {
+    return (
+        <EditorContainer
+            request={params.mode === 'resume' ? null : params}
+            onClose={navigation.goBack}
+            // `popTo` reuses the detail screen that opened the editor, and otherwise replaces the editor.
+            onSaved={(documentId) => navigation.popTo('DocumentDetail', { documentId })}
+            onAddPerson={() => navigation.navigate('PersonForm', {})}
+            onUpgrade={(reason) => navigation.navigate('Upgrade', { reason })}
+        />
+    );
 }

@@ -1,6 +1,7 @@
 export type EditorRoutes = {
     DocumentEditor:
         | { mode: 'add'; personId?: string }
-        | { mode: 'scan' | 'resume' }
+        | { mode: 'scan' }
+        | { mode: 'resume' }
         | { mode: 'edit' | 'renew'; documentId: string };
 };
