@@ -1,9 +1,36 @@
+import type { Page } from '@playwright/test';
+
 import { captureScreen } from '../support/captureScreen';
-import { openApp, pressButton, test } from '../support/fixtures';
+import { openApp, openTab, pressButton, test } from '../support/fixtures';
+
+async function openSampleDocument(page: Page, rowName: RegExp) {
+    await openApp(page, { hasSampleFamily: true });
+    await openTab(page, 'Documents');
+    await pressButton(page, rowName);
+}
+
+test('empty Documents', async ({ page }) => {
+    await openApp(page);
+    await openTab(page, 'Documents');
+    await captureScreen(page, 'documents-empty');
+    await page.evaluate(() => validayDev.services.reminders.tapNotification('deleted-id'));
+    await captureScreen(page, 'detail-deleted');
+});
+
+test('Documents', async ({ page }) => {
+    await openApp(page, { hasSampleFamily: true });
+    await openTab(page, 'Documents');
+    await captureScreen(page, 'documents');
+    await pressButton(page, 'Status');
+    await captureScreen(page, 'documents-status-filter');
+    await page.getByRole('radio', { name: 'Due soon' }).click();
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await page.getByRole('searchbox').fill('visa');
+    await captureScreen(page, 'documents-no-matches');
+});
 
 test('Document detail', async ({ page }) => {
-    await openApp(page, { hasSampleFamily: true });
-    await pressButton(page, /^Mia Rivera’s passport/);
+    await openSampleDocument(page, /ending in 1372/);
     await captureScreen(page, 'detail');
     await pressButton(page, 'Open page 1 of 3');
     await captureScreen(page, 'detail-viewer');
@@ -12,4 +39,22 @@ test('Document detail', async ({ page }) => {
     await captureScreen(page, 'detail-menu');
     await pressButton(page, 'Delete');
     await captureScreen(page, 'detail-delete');
+});
+
+test('Document detail states', async ({ page }) => {
+    await openSampleDocument(page, /^Driving licence/);
+    await captureScreen(page, 'detail-reminders-past');
+    await pressButton(page, 'Back');
+    await pressButton(page, /^ESTA/);
+    await captureScreen(page, 'detail-no-pages');
+    await pressButton(page, 'More actions');
+    await pressButton(page, /^Archive/);
+    await captureScreen(page, 'detail-archived');
+    await pressButton(page, 'Back');
+    await page.evaluate(() => {
+        validayDev.services.reminders.currentPermission = 'denied';
+        validayDev.simulateAbsence(0);
+    });
+    await pressButton(page, /^Residence permit, Germany/);
+    await captureScreen(page, 'detail-renewing');
 });
