@@ -20,7 +20,10 @@ export interface ExtractedField {
 
 export interface ExtractionInput {
     lines: OcrLine[];
-    /** Null when no template has been chosen. */
+    /**
+     * Null when no template has been chosen. `docNumber` is then the number in the MRZ, which is not the main number of
+     * every template: extract again with the template of `detectedDocument`.
+     */
     templateId: string | null;
     /** Today; it determines the century of two-digit years. */
     referenceDate: CalendarDate;

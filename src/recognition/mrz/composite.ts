@@ -52,7 +52,10 @@ function checkVariants(lineVariants: string[][], compositeCharacter: string): Ch
     return /\d/.test(compositeCharacter) ? 'failed' : 'unavailable';
 }
 
-/** `tail` is the text after the nationality: optional data and the composite check digit. */
+/**
+ * `tail` is the text after the nationality: optional data and the composite check digit. No check digit covers the
+ * document code, the states, the sex or the name, so the rows given to the parser have constants there.
+ */
 export function checkTd1Composite(numberField: string, optionalData: string, dates: DateBlock, tail: string) {
     const checkDigit = convertToDigits(tail.slice(-1));
     const lineVariants = listOptionalDataVariants(optionalData).flatMap((firstOptionalData) =>

@@ -4,7 +4,7 @@ import { findBest } from '../ranking';
 import { countMatches } from '../text';
 
 /** Six digits and a check digit. */
-export const DATE_FIELD_LENGTH = 7;
+const DATE_FIELD_LENGTH = 7;
 
 /** The index of the sex field in a TD1 row and in the two-row formats. */
 const STANDARD_SEX_INDICES = [7, 20];

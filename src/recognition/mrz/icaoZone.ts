@@ -74,6 +74,7 @@ function isCleanDataRow(row: MrzRow, nationalityText: string): boolean {
 function readTd1Zone(rows: MrzRow[], dataRow: MrzRow, dates: DateBlock): MrzZone {
     const nationalityText = dataRow.text.slice(dates.end, dates.end + STATE_LENGTH);
     const nationality = readState(nationalityText);
+    // The first row starts with a document code and holds the digits of the number. The name row has few digits.
     const numberRows = excludeRow(rows, dataRow).filter(({ text }) => countMatches(text.slice(2, 16), /\d/g) >= 2);
     const nameRow = findNameRow(
         rows.filter(

@@ -101,6 +101,7 @@ export function extractMrzName(name: MrzName, page: PrintedPage, isCleanZone: bo
     const [surnames, givenNames] = [wordTexts.slice(0, givenNameIndex), wordTexts.slice(givenNameIndex)];
     const { confirmedWords, isComplete } = findPrintedName(wordTexts, page);
     const unconfirmedWords = wordTexts.filter((word) => !confirmedWords.has(word));
+    const unconfirmedSpellings = unconfirmedWords.flatMap(listSpellings);
     const mayBeFiller = (word: string) =>
         UNLIKELY_SEPARATOR.test(word) ||
         /^[KLCSE]$/.test(word) ||
@@ -113,8 +114,7 @@ export function extractMrzName(name: MrzName, page: PrintedPage, isCleanZone: bo
 
         if (isComplete && hasAllParts && !words.some(({ isGuessed }) => isGuessed)) return 'sourcesAgree';
         if (isClean && lastWord.end === text.length) return 'possiblyTruncated';
-        if (unconfirmedWords.flatMap(listSpellings).some((word) => resemblesPrintedWord(word, page.words)))
-            return 'sourcesDisagree';
+        if (unconfirmedSpellings.some((word) => resemblesPrintedWord(word, page.words))) return 'sourcesDisagree';
 
         const isReliable = isClean && isCleanZone && (text === name.text || unconfirmedWords.length === 0);
 

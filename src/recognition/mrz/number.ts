@@ -120,7 +120,7 @@ function assessField(field: string, readings: string[], printedFields: string[],
 
     const isDictated = fitsPattern(field, context) && !fitsPattern(reading, context);
 
-    return isClean && (field === reading || isDictated) ? 'cleanMrz' : 'unconfirmed';
+    return isClean && (value === getValue(reading) || isDictated) ? 'cleanMrz' : 'unconfirmed';
 }
 
 /** Repairs the number from its check digit, the pattern and the printed text. A digit never becomes another digit. */

@@ -41,14 +41,18 @@ export function listLookalikeFields(reading: string): string[] {
     );
 }
 
-/** Tests whether `reading` differs from `field` only in misread fillers and in confused letters and digits. */
+/** Tests whether `reading` differs from `field` only in lookalikes, or else in one letter that stands for a digit. */
 export function isLookalike(reading: string, field: string): boolean {
-    return [...field].every((character, index) => {
-        const readCharacter = reading.charAt(index);
+    const differences = [...field]
+        .map((character, index) => ({ character, readCharacter: reading.charAt(index) }))
+        .filter(({ character, readCharacter }) => character !== readCharacter);
 
-        if (character === '<') return /[<KLCSE]/.test(readCharacter);
+    return differences.every(({ character, readCharacter }) => {
+        if (character === '<') return /[KLCSE]/.test(readCharacter);
 
-        return readCharacter === character || getLookalikes(readCharacter).includes(character);
+        const isLetterForDigit = /[A-Z]/.test(readCharacter) && /\d/.test(character);
+
+        return getLookalikes(readCharacter).includes(character) || (isLetterForDigit && differences.length === 1);
     });
 }
 

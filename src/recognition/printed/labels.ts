@@ -34,8 +34,8 @@ const NUMBERED_LABEL =
 const AAMVA_COUNTRIES = ['US', 'CA'];
 /** A shorter label matches only as a whole word. A longer one also matches where the engine dropped the spaces. */
 const MIN_FUSED_LENGTH = 6;
-/** No word starts with these, so they also match when fused with their value. */
-const LABEL_ABBREVIATIONS = ['DL', 'LN', 'FN'];
+/** Abbreviations on US licences, with what may follow them when the engine drops the space. */
+const FUSED_ABBREVIATIONS: Record<string, string> = { DL: '(?![A-Z]{2})', LN: '', FN: '' };
 /** Japanese documents print "born" and "valid until" after the date. */
 const TRAILING_LABELS = ['日生', 'まで有効'];
 const SEPARATORS = /[\s!-/:-@[-`{-~°’]+/g;
@@ -51,7 +51,7 @@ function createLabelPattern(words: string[]): string {
     const pattern = words.join("[\\s.'’°#/()-]{0,3}");
     const isShortLatinLabel = words.join('').length < MIN_FUSED_LENGTH && /^[A-Z]/.test(pattern);
 
-    if (LABEL_ABBREVIATIONS.includes(pattern)) return `(?<![A-Z])${pattern}`;
+    if (pattern in FUSED_ABBREVIATIONS) return `(?<![A-Z])${pattern}${FUSED_ABBREVIATIONS[pattern]}`;
 
     return isShortLatinLabel ? `(?<![A-Z](?<!4[A-D]))${pattern}(?![A-Z])` : pattern;
 }

@@ -2,6 +2,7 @@ import { isLegible, labelValues } from './labelledValues';
 import type { PrintedNumber, PrintedPage } from './page';
 import type { Template } from '../../domain/template';
 import { type Assessment, createField } from '../confidence';
+import { getLookalikes } from '../mrz/characters';
 import { findBest } from '../ranking';
 import { countMatches } from '../text';
 import type { ExtractedField } from '../types';
@@ -10,8 +11,6 @@ import type { ExtractedField } from '../types';
 const UNGROUPED_LENGTH = 8;
 const MIN_UNLABELLED_DIGIT_COUNT = 6;
 const MAX_UNLABELLED_LENGTH = 20;
-/** A letter that resembles a digit, next to a digit. */
-const CONFUSABLE_LETTER = /[OQDISBZGL]\d|\d[OQDISBZGL]/;
 
 export function getNumberPattern(template: Template | null): RegExp | null {
     const pattern = template?.fields.find(({ role }) => role === 'docNumber')?.pattern;
@@ -45,14 +44,23 @@ function guessNumber({ numbers, dates }: PrintedPage, pattern: RegExp | null): P
     return findBest(candidates, ({ frame }) => frame.height);
 }
 
-function assessNumber(number: PrintedNumber, page: PrintedPage): Assessment {
+/** Tests whether `pattern` would reject `text` after a lost character, or a letter read as a digit or the reverse. */
+function detectsMisreads(pattern: RegExp, text: string): boolean {
+    const misreadTexts = [...text].flatMap((character, index) =>
+        [...getLookalikes(character)].map((lookalike) => text.slice(0, index) + lookalike + text.slice(index + 1))
+    );
+
+    return ![text.slice(0, -1), ...misreadTexts].some((misreadText) => pattern.test(misreadText));
+}
+
+function assessNumber(number: PrintedNumber, page: PrintedPage, pattern: RegExp | null): Assessment {
     const { text, line, start } = number;
 
     // Without a space, the last letter of the label may be the first of the number.
     if (/[A-Z]/.test(line.text.charAt(start - 1))) return 'unconfirmed';
     if (page.numbers.some((other) => other.line !== line && other.text.includes(text))) return 'sourcesAgree';
 
-    return isLegible(number) && !CONFUSABLE_LETTER.test(text) ? 'labelled' : 'unconfirmed';
+    return isLegible(number) && pattern && detectsMisreads(pattern, text) ? 'labelled' : 'unconfirmed';
 }
 
 export function extractPrintedNumber(page: PrintedPage, template: Template | null): ExtractedField | undefined {
@@ -62,6 +70,10 @@ export function extractPrintedNumber(page: PrintedPage, template: Template | nul
 
     return (
         number &&
-        createField(number.text, number.frame, labelledNumber?.isAdjacent ? assessNumber(number, page) : 'unconfirmed')
+        createField(
+            number.text,
+            number.frame,
+            labelledNumber?.isAdjacent ? assessNumber(number, page, pattern) : 'unconfirmed'
+        )
     );
 }

@@ -104,7 +104,7 @@ describe('licences', () => {
         ];
 
         expect(readPage(page, 'de-driving-licence')).toEqual({
-            docNumber: 'J41RT7XK351',
+            docNumber: 'J41RT7XK351 (unconfirmed)',
             holderName: 'Anne-Marie Müller (unconfirmed)',
             birthDate: '1988-04-12',
             issueDate: '2021-03-10',
@@ -124,7 +124,7 @@ describe('licences', () => {
         ];
 
         expect(readPage(page, 'us-driver-license')).toEqual({
-            docNumber: 'T123456789',
+            docNumber: 'T123456789 (unconfirmed)',
             holderName: 'Nora Example',
             birthDate: '1988-04-12',
             issueDate: '2021-03-10',
@@ -136,8 +136,16 @@ describe('licences', () => {
         expect(readPage(['DLN1234567'], 'us-driver-license').docNumber).toBe('1234567 (unconfirmed)');
     });
 
-    test('flags a number with a letter that resembles a digit', () => {
+    test('flags a number whose pattern accepts a misread', () => {
         expect(readPage(['DL A12O4567'], 'us-driver-license').docNumber).toBe('A12O4567 (unconfirmed)');
+    });
+
+    test('trusts a number whose pattern rejects misreads', () => {
+        expect(readPage(['Licence no. AB123456'], 'nz-driver-licence').docNumber).toBe('AB123456');
+    });
+
+    test('trusts a number that the page repeats', () => {
+        expect(readPage(['DL A1234567', 'DD A1234567990021'], 'us-driver-license').docNumber).toBe('A1234567');
     });
 
     test('leaves the title out of the name', () => {
@@ -153,13 +161,13 @@ describe('licences', () => {
     });
 
     test('joins a number that is printed in groups', () => {
-        expect(readPage(['Licence No.', '123 456 789'], 'au-driver-licence').docNumber).toBe('123456789');
+        expect(readPage(['Licence No.', '123 456 789'], 'au-driver-licence').docNumber).toBe('123456789 (unconfirmed)');
     });
 });
 
 test('reads a passport from its printed text if the MRZ is missing', () => {
     expect(readPage(PASSPORT_PRINTED_TEXT, 'de-passport')).toEqual({
-        docNumber: 'C4T7K2M91',
+        docNumber: 'C4T7K2M91 (unconfirmed)',
         holderName: 'Lena Beispiel (unconfirmed)',
         birthDate: '1988-04-12',
         issueDate: '2021-03-10',
