@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatPlanPrice } from './billingMessages';
 import { NavArrowRightIcon, OpenNewWindowIcon } from '../../assets/icons';
 import { AppText } from '../../components/atoms/AppText';
 import { BrandGradient } from '../../components/atoms/BrandGradient';
@@ -10,12 +9,15 @@ import { useEntitlement, useOpenSubscriptionSettings, usePlan } from '../../stor
 import { RADII } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 
+/** The price is not shown: an existing subscriber may pay another one than the store now offers. */
+const PLAN_NAMES = { week: 'Weekly plan', month: 'Monthly plan', year: 'Yearly plan' };
+
 export function ProBanner({ onUpgrade }: { onUpgrade(): void }) {
     const { onBrand } = useColors();
     const { isPro } = useEntitlement();
     const plan = usePlan({ isEnabled: isPro }).data;
     const openSubscriptionSettings = useOpenSubscriptionSettings();
-    const planText = plan ? `${formatPlanPrice(plan)} · Manage subscription` : 'Manage subscription';
+    const planText = plan ? `${PLAN_NAMES[plan.period]} · Manage subscription` : 'Manage subscription';
 
     return (
         <Tappable onPress={isPro ? openSubscriptionSettings : onUpgrade} style={styles.banner}>

@@ -7,7 +7,7 @@ import { IconBadge } from '../../components/atoms/IconBadge';
 import { ListRow } from '../../components/molecules/ListRow';
 import { useColors } from '../../theme/theme';
 
-const ILLUSTRATION_WINDOW_FRACTION = 0.19;
+const ILLUSTRATION_WINDOW_FRACTION = 0.21;
 
 const BENEFITS = [
     { icon: GroupIcon, title: 'Unlimited people', subtitle: 'Partner, children, parents: everyone' },

@@ -1,5 +1,6 @@
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import {
     formatPlanPrice,
@@ -22,8 +23,8 @@ import { usePlan, useRestorePurchases, useSubscribe } from '../../store/entitlem
 import type { UpgradeReason } from '../../types/routes/people';
 
 const HEADLINES: Record<UpgradeReason | 'default', ComponentProps<typeof ProOverview>> = {
-    default: { title: 'Everyone, on every device', message: 'One subscription for all your family’s documents.' },
-    addPerson: { title: 'Room for the whole family', message: `The free plan covers ${FREE_PERSON_LIMIT} people.` },
+    default: { title: 'Go further with Pro', message: 'Your whole family, on every device.' },
+    addPerson: { title: 'Room for everyone', message: `The free plan covers ${FREE_PERSON_LIMIT} people.` },
     readOnly: { title: 'Edit everyone again', message: `The free plan covers ${FREE_PERSON_LIMIT} people.` },
     sync: { title: 'On all your devices', message: 'Sync is part of Validay Pro.' },
 };
@@ -34,7 +35,7 @@ function ErrorNotice({ error }: { error: Error }) {
     return (
         <Notice
             icon={isCancelled ? InfoCircleIcon : WarningCircleIcon}
-            tone={isCancelled ? undefined : 'danger'}
+            tone={isCancelled ? 'accent' : 'danger'}
             {...getBillingErrorMessage(error)}
         />
     );
@@ -48,6 +49,13 @@ export function SubscriptionOffer({ reason, onClose }: { reason: UpgradeReason |
     const isAwaitingApproval = subscribe.data?.status === 'pending';
     const isBusy = subscribe.isPending || restore.isPending;
     const error = subscribe.error ?? restore.error ?? (restore.isIdle ? planQuery.error : null);
+    const hasNothingToRestore = restore.data?.isPro === false;
+    const hasNotice = error !== null || isAwaitingApproval || hasNothingToRestore;
+    const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+    useEffect(() => {
+        if (hasNotice) scrollRef.current?.scrollTo({ y: 0 });
+    }, [hasNotice]);
 
     function startSubscription() {
         restore.reset();
@@ -60,27 +68,23 @@ export function SubscriptionOffer({ reason, onClose }: { reason: UpgradeReason |
     }
 
     function reloadPlan() {
+        subscribe.reset();
         restore.reset();
         void planQuery.refetch();
     }
 
     const footer = (
         <>
-            <View aria-live="polite" style={styles.status}>
-                {error && <ErrorNotice error={error} />}
-                {isAwaitingApproval && <Notice icon={HourglassIcon} tone="warning" {...PENDING_MESSAGE} />}
-                {restore.data?.isPro === false && <Notice icon={InfoCircleIcon} {...NOTHING_TO_RESTORE_MESSAGE} />}
-                {plan && (
-                    <AppText variant="heading" isCentered maxFontSizeMultiplier={1.4}>
-                        {formatPlanPrice(plan)}
-                    </AppText>
-                )}
-                {planQuery.isPending && (
-                    <AppText variant="hint" isCentered>
-                        Getting the price from {STORE.name}…
-                    </AppText>
-                )}
-            </View>
+            {plan && (
+                <AppText variant="heading" isCentered maxFontSizeMultiplier={1.4} style={styles.price}>
+                    {formatPlanPrice(plan)}
+                </AppText>
+            )}
+            {planQuery.isPending && (
+                <AppText variant="hint" isCentered style={styles.price}>
+                    Getting the price from {STORE.name}…
+                </AppText>
+            )}
             {planQuery.isError ? (
                 <ActionButton label="Try again" isDisabled={isBusy} onPress={reloadPlan} />
             ) : (
@@ -91,23 +95,26 @@ export function SubscriptionOffer({ reason, onClose }: { reason: UpgradeReason |
                     onPress={startSubscription}
                 />
             )}
-            <ActionButton
-                label="Restore purchases"
-                variant="text"
-                isBusy={restore.isPending}
-                isDisabled={isBusy}
-                onPress={startRestore}
-            />
         </>
     );
 
     return (
-        <ScreenLayout header={{ title: 'Upgrade', onClose }} footer={footer}>
+        <ScreenLayout header={{ title: 'Upgrade', onClose }} footer={footer} scrollRef={scrollRef}>
+            {error && <ErrorNotice error={error} />}
+            {isAwaitingApproval && <Notice icon={HourglassIcon} tone="warning" {...PENDING_MESSAGE} />}
+            {hasNothingToRestore && <Notice icon={InfoCircleIcon} tone="accent" {...NOTHING_TO_RESTORE_MESSAGE} />}
             <ProOverview {...HEADLINES[reason ?? 'default']} />
             <View>
+                <ActionButton
+                    label="Restore purchases"
+                    variant="text"
+                    isBusy={restore.isPending}
+                    isDisabled={isBusy}
+                    onPress={startRestore}
+                />
                 {plan && (
                     <AppText variant="hint" isCentered style={styles.terms}>
-                        {plan.title}: {formatRenewalTerms(plan)}
+                        {formatRenewalTerms(plan)}
                     </AppText>
                 )}
                 <LegalLinks />
@@ -117,6 +124,6 @@ export function SubscriptionOffer({ reason, onClose }: { reason: UpgradeReason |
 }
 
 const styles = StyleSheet.create({
-    status: { gap: 8, marginBottom: 4 },
+    price: { marginBottom: 4 },
     terms: { fontSize: 12, lineHeight: 16 },
 });

@@ -48,7 +48,7 @@ export function UpgradeContainer({ reason, onClose, onContinue }: UpgradeContain
                 </>
             }
         >
-            <ProOverview title="You have Validay Pro" message="Thank you. Everything below is yours to use." />
+            <ProOverview title="You have Validay Pro" message="Thank you for subscribing." />
         </ScreenLayout>
     );
 }

@@ -53,5 +53,5 @@ export function formatPlanPrice({ price, period }: Plan): string {
 }
 
 export function formatRenewalTerms(plan: Plan): string {
-    return `${formatPlanPrice(plan)} is charged to your ${STORE.account}. The subscription renews automatically unless you cancel it in ${STORE.name} at least 24 hours before the end of the current ${plan.period}.`;
+    return `${plan.title} costs ${formatPlanPrice(plan)}, charged to your ${STORE.account}. It renews automatically each ${plan.period}, unless you cancel it in ${STORE.name} at least 24 hours before it renews.`;
 }

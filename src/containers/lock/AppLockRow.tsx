@@ -9,7 +9,13 @@ export function AppLockRow() {
 
     return (
         <>
-            <SwitchRow icon={icon} title="App lock" subtitle={summary} isOn={isLockEnabled} onChange={switchLock} />
+            <SwitchRow
+                icon={icon}
+                title="App lock"
+                subtitle={summary}
+                isOn={isLockEnabled}
+                onChange={(isOn) => void switchLock(isOn)}
+            />
             {dialog}
         </>
     );

@@ -11,7 +11,7 @@ import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { Section } from '../../components/molecules/Section';
 import { TextField } from '../../components/molecules/TextField';
 import { RELATION_LABELS } from '../../domain/labels';
-import { normalizePersonName, validatePersonName } from '../../domain/people';
+import { INITIAL_SELF, normalizePersonName, validatePersonName } from '../../domain/people';
 import { RELATIONS } from '../../domain/records';
 import type { PersonInput } from '../../operations/savePerson';
 import { useSavePerson } from '../../store/people';
@@ -37,6 +37,7 @@ export function PersonForm({ initialInput, isNew, onClose }: PersonFormProps) {
     const [hasSubmitted, setHasSubmitted] = useState(false);
     const normalizedName = normalizePersonName(name);
     const nameError = validatePersonName(name);
+    const hasDefaultName = initialInput.name === INITIAL_SELF.name;
     const isSaving = savePerson.isPending || savePerson.isSuccess;
     const isEdited = name !== initialInput.name || relation !== initialInput.relation || color !== initialInput.color;
 
@@ -73,7 +74,8 @@ export function PersonForm({ initialInput, isNew, onClose }: PersonFormProps) {
                 hint="Use the name on the documents, so that scans find the right person."
                 error={hasSubmitted || normalizedName ? nameError : null}
                 value={name}
-                autoFocus={isNew}
+                autoFocus={isNew || hasDefaultName}
+                selectTextOnFocus={hasDefaultName}
                 autoCapitalize="words"
                 returnKeyType="done"
                 onChangeText={setName}
