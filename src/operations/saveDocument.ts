@@ -8,6 +8,7 @@ import { MAX_PAGE_COUNT } from '../domain/limits';
 import { getNextUpdatedAt, type IdentityDocument, type PageContent } from '../domain/records';
 import { findDocument, writeDocument } from '../storage/repositories/documentRepository';
 import { listPages, writePage } from '../storage/repositories/pageRepository';
+import { findVersion } from '../storage/repositories/versionRepository';
 
 /** `values` must come from `parseFieldValues`. The caller chooses `id`, so a repeated save makes one document. */
 export interface DocumentInput extends Pick<
@@ -45,8 +46,10 @@ async function savePages(change: Change, { id: documentId, pages, removedPageIds
         const storedPage = storedPages.find((page) => page.id === content.id);
         const updatedAt = getNextUpdatedAt(now, storedPage?.updatedAt);
         const createdAt = storedPage?.createdAt ?? updatedAt;
+        // Sync can delete a page, with its files, while the form is open.
+        const isDeleted = !storedPage && (await findVersion(manager, 'page', content.id)) !== null;
 
-        if (storedPage?.order !== order) {
+        if (!isDeleted && storedPage?.order !== order) {
             await writePage(manager, { ...content, documentId, order, createdAt, updatedAt, deletedAt: null });
         }
     }
@@ -57,7 +60,8 @@ export async function applyDocumentInput(change: Change, input: DocumentInput): 
     const { manager, now } = change;
     const { pages, removedPageIds, ...content } = input;
     const storedDocument = await findDocument(manager, input.id);
-    const updatedAt = getNextUpdatedAt(now, storedDocument?.updatedAt);
+    const previousVersion = await findVersion(manager, 'document', input.id);
+    const updatedAt = getNextUpdatedAt(now, previousVersion?.updatedAt);
     const document: IdentityDocument = {
         status: 'active',
         renewalStartedAt: null,

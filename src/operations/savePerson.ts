@@ -7,6 +7,7 @@ import { getNextUpdatedAt, type Person } from '../domain/records';
 import { canAddPerson, FREE_PERSON_LIMIT } from '../domain/tierLimits';
 import { listPeople, writePerson } from '../storage/repositories/personRepository';
 import { readSetting } from '../storage/repositories/settingRepository';
+import { findVersion } from '../storage/repositories/versionRepository';
 import { entitlementSetting } from '../storage/settings/entitlementSetting';
 
 /** The form chooses the `id` of a new person, so a repeated save updates instead of duplicating. */
@@ -31,6 +32,7 @@ export function savePerson(context: OperationContext, input: PersonInput): Promi
             );
         }
 
+        const previousVersion = await findVersion(manager, 'person', input.id);
         const isSelf = storedPerson?.isSelf ?? false;
         const person: Person = {
             id: input.id,
@@ -40,7 +42,7 @@ export function savePerson(context: OperationContext, input: PersonInput): Promi
             isSelf,
             // The creation order decides who becomes read-only, so it must survive a clock that was set back.
             createdAt: storedPerson?.createdAt ?? getNextUpdatedAt(now, people.at(-1)?.createdAt),
-            updatedAt: getNextUpdatedAt(now, storedPerson?.updatedAt),
+            updatedAt: getNextUpdatedAt(now, previousVersion?.updatedAt),
             deletedAt: null,
         };
 
