@@ -1,3 +1,4 @@
+import { SYNC_STORE_MODES } from '../../test/fakeSyncStore';
 import type { BrowserServices } from '../browser/createBrowserServices';
 import { BILLING_MODES } from '../fakeBilling';
 import { SHARING_MODES } from '../fakeSharing';
@@ -33,6 +34,7 @@ export function listModeControls({
     authenticator,
     sharing,
     networkStatus,
+    syncProviders,
 }: BrowserServices): ModeControl[] {
     return [
         bindMode('Notifications', reminders, 'currentPermission', ['undetermined', 'granted', 'denied']),
@@ -47,5 +49,6 @@ export function listModeControls({
         bindMode('Unlock result', authenticator, 'result', ['success', 'cancelled', 'lockedOut', 'failed']),
         bindMode('Share sheet', sharing, 'mode', SHARING_MODES),
         bindFlag('Online', () => networkStatus.isConnected, networkStatus.setOnline),
+        bindMode('Cloud', syncProviders.cloud, 'mode', SYNC_STORE_MODES),
     ];
 }

@@ -1,6 +1,11 @@
-import { ScreenLayout } from '../components/molecules/ScreenLayout';
+import { SyncContainer } from '../containers/sync/SyncContainer';
 import type { StackScreenProps } from '../types/navigation';
 
 export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
-    return <ScreenLayout header={{ title: 'Sync', onBack: navigation.goBack }}>{null}</ScreenLayout>;
+    return (
+        <SyncContainer
+            onBack={navigation.goBack}
+            onUpgrade={() => navigation.navigate('Upgrade', { reason: 'sync' })}
+        />
+    );
 }

@@ -7,17 +7,12 @@ import { createStoredQuery, refreshStoredQueries } from './storedQuery';
 import { useOperation } from './useOperation';
 import type { OperationContext } from '../operations/context';
 import { reconcileReminders } from '../operations/reconcileReminders';
-import type { SyncAccount } from '../services/syncStore';
 import { readSetting } from '../storage/repositories/settingRepository';
 import { listPendingRecords } from '../storage/repositories/syncedVersionRepository';
 import { syncStateSetting } from '../storage/settings/syncSettings';
-import { connectSync, disconnectSync, inspectAccount, wipeCloud } from '../sync/connection';
+import { disconnectSync, wipeCloud } from '../sync/connection';
 import type { SyncProgress } from '../sync/engine/syncRun';
-import { loadKeyring } from '../sync/keys/keyring';
-import type { RecoveryKey } from '../sync/keys/recoveryKey';
 import { createSyncScheduler, type SyncScheduler } from '../sync/scheduler';
-import { getSyncErrorCode } from '../sync/syncErrors';
-import { patchSyncState, readSyncState } from '../sync/syncState';
 
 interface SyncActivity {
     scheduler: SyncScheduler | null;
@@ -82,44 +77,6 @@ export function useSyncState() {
     });
 
     return useSuspenseQuery(query).data;
-}
-
-export interface AccountInspection {
-    account: SyncAccount;
-    /** Null if the store is empty. */
-    requiredKeyId: string | null;
-    /** The key to connect with, if this device already has it. */
-    key: RecoveryKey | undefined;
-}
-
-/** While sync has no connection, being signed out is also stored, so that Settings shows it. */
-async function inspectAccountAndKeys(context: OperationContext, account: SyncAccount): Promise<AccountInspection> {
-    const { connection } = await readSyncState(context);
-
-    if (!connection) await patchSyncState(context, { lastError: null });
-
-    const requiredKeyId = await inspectAccount(context.services, account).catch(async (error) => {
-        if (!connection && getSyncErrorCode(error) === 'notSignedIn') {
-            await patchSyncState(context, { lastError: 'notSignedIn' });
-        }
-
-        throw error;
-    });
-    const keys = await loadKeyring(context.services.keyStore);
-
-    return { account, requiredKeyId, key: keys.find(({ keyId }) => !requiredKeyId || keyId === requiredKeyId) };
-}
-
-export function useInspectAccount() {
-    return useOperation(inspectAccountAndKeys, null);
-}
-
-export function useConnectSync() {
-    return useOperation(
-        (context, { account, key }: { account: SyncAccount; key: RecoveryKey }) =>
-            getSyncScheduler().interruptWith(() => connectSync(context, account, key)),
-        null
-    );
 }
 
 export function useDisconnectSync() {

@@ -3,7 +3,10 @@ import { SyncStoreError } from '../services/syncStore';
 import type { SyncErrorCode } from '../storage/settings/syncSettings';
 
 export const SYNC_ERROR_TEXTS: Record<SyncErrorCode, { title: string; message: string }> = {
-    offline: { title: 'You’re offline', message: 'Validay can’t reach your cloud until this phone is back online.' },
+    offline: {
+        title: 'Can’t reach your cloud',
+        message: 'Check your connection. Your changes are safe on this phone until it’s back.',
+    },
     notSignedIn: { title: 'Not signed in', message: 'This phone isn’t signed in to your cloud account.' },
     storageFull: {
         title: 'Your cloud storage is full',

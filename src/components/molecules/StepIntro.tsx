@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../theme/theme';
@@ -5,13 +6,21 @@ import { AppText } from '../atoms/AppText';
 import type { IconSource } from '../atoms/Icon';
 import { IconBadge } from '../atoms/IconBadge';
 
-/** The icon, title and explanation at the top of one step of a flow. */
-export function StepIntro({ icon, title, message }: { icon: IconSource; title: string; message: string }) {
+interface StepIntroProps {
+    /** Give `illustration` or `icon`. */
+    illustration?: ReactNode;
+    icon?: IconSource;
+    title: string;
+    message: string;
+}
+
+/** The picture, title and explanation at the top of one step of a flow. */
+export function StepIntro({ illustration, icon, title, message }: StepIntroProps) {
     const colors = useColors();
 
     return (
         <View style={styles.intro}>
-            <IconBadge icon={icon} shape="disc" size={56} />
+            {icon ? <IconBadge icon={icon} shape="disc" size={56} /> : illustration}
             <AppText variant="title" role="heading" isCentered>
                 {title}
             </AppText>
