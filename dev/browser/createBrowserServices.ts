@@ -10,13 +10,18 @@ import { browserFileStore } from './browserFileStore';
 import { browserImageProcessor } from './browserImageProcessor';
 import { browserSharing } from './browserSharing';
 import { browserSqliteDriver } from './browserSqliteDriver';
+import { persistCloud } from './persistCloud';
 import { browserTextRecognizer } from '../ocr/browserTextRecognizer';
 
 export type BrowserServices = ReturnType<typeof createBrowserServices>;
 
 export function createBrowserServices() {
+    const sharedFakes = createSharedFakes(createFakeClock(), browserFileStore);
+
+    persistCloud(sharedFakes.syncProviders.cloud, browserFileStore);
+
     return {
-        ...createSharedFakes(createFakeClock(), browserFileStore),
+        ...sharedFakes,
         authenticator: createBrowserAuthenticator(),
         backupFiles: createBrowserBackupFiles(),
         cipher: expoCipher,
