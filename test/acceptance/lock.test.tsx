@@ -85,6 +85,18 @@ describe('timeout', () => {
         expectOnlyLockScreen();
     });
 
+    it('check 11: shows no sheet that was open', async () => {
+        const app = await launchUnlocked();
+
+        await pressButton(ATTENTION_LABEL);
+        await pressButton('More actions');
+        await screen.findByText('Archive');
+        await simulateAbsence(app, 90_000);
+
+        expectOnlyLockScreen();
+        expect(screen.queryByText('Archive', { includeHiddenElements: true })).toBeNull();
+    });
+
     it.each([
         { name: 'is set back', now: new Date(2027, 0, 10, 11, 59) },
         { name: 'alone has advanced overnight', now: new Date(2027, 0, 11, 7) },

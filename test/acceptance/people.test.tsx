@@ -118,6 +118,17 @@ describe('Upgrade', () => {
         expect(listPersonRows(services)).toHaveLength(4);
     });
 
+    it('check 10: a fourth person from the Add flow opens Upgrade, and is selected after a purchase', async () => {
+        await renderApp(await createFamily(['Tom', 'Mia']));
+        await pressButton('Add document');
+        await pressButton('Add a person');
+        await pressButton('Subscribe');
+        await fillField('Name', 'Leo');
+        await pressButton('Save');
+
+        expect(await screen.findByRole('radio', { name: 'Leo' })).toBeChecked();
+    });
+
     it('keeps Subscribe busy and disabled until a slow store answers', async () => {
         await openUpgrade('slow');
 
