@@ -3,10 +3,19 @@ import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { openApp, openTab, pressButton, test } from '../support/fixtures';
 
+const LONG_NAME = 'Maria de los Ángeles Fernández-Villaverde Wolfeschlegelstein';
+
 async function openSampleDocument(page: Page, rowName: RegExp) {
     await openApp(page, { hasSampleFamily: true });
     await openTab(page, 'Documents');
     await pressButton(page, rowName);
+}
+
+async function saveDocumentForm(page: Page) {
+    await page.getByRole('textbox', { name: 'Passport number' }).fill('559203318');
+    await page.getByRole('textbox', { name: /expiry date/i }).fill('30 Jan 2050');
+    await pressButton(page, 'Save');
+    await page.getByRole('button', { name: 'Export PDF' }).waitFor();
 }
 
 test('empty Documents', async ({ page }) => {
@@ -49,6 +58,7 @@ test('Document detail states', async ({ page }) => {
     await captureScreen(page, 'detail-no-pages');
     await pressButton(page, 'More actions');
     await pressButton(page, /^Archive/);
+    await page.getByText('No longer in use').waitFor();
     await captureScreen(page, 'detail-archived');
     await pressButton(page, 'Back');
     await page.evaluate(() => {
@@ -57,4 +67,38 @@ test('Document detail states', async ({ page }) => {
     });
     await pressButton(page, /^Residence permit, Germany/);
     await captureScreen(page, 'detail-renewing');
+});
+
+test('renewal history', async ({ page }) => {
+    await openSampleDocument(page, /ending in 1372/);
+    await pressButton(page, 'Mark renewed');
+    await saveDocumentForm(page);
+    await page.getByText('Renewal saved').waitFor({ state: 'hidden' });
+    await page.getByRole('button', { name: /^Archived version/ }).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'detail-history');
+});
+
+test('a read-only document', async ({ page }) => {
+    await openApp(page, { hasSampleFamily: true });
+    await openTab(page, 'People');
+    await pressButton(page, 'Add person');
+    await pressButton(page, 'Subscribe');
+    await page.getByLabel('Name').fill(LONG_NAME);
+    await pressButton(page, 'Save');
+    await openTab(page, 'Documents');
+    await pressButton(page, 'Add a document');
+    await page.getByRole('radio', { name: /^Maria/ }).click();
+    await pressButton(page, 'Continue');
+    await page
+        .getByRole('button', { name: /^Passport/ })
+        .first()
+        .click();
+    await pressButton(page, /^Manual/);
+    await saveDocumentForm(page);
+    await page.evaluate(() => validayDev.services.billing.setSubscribed(false));
+    await page.getByRole('button', { name: 'Upgrade to edit', exact: true }).waitFor();
+    await captureScreen(page, 'detail-read-only');
+    await pressButton(page, 'Back');
+    await page.getByRole('searchbox').fill('angeles');
+    await captureScreen(page, 'documents-long-name');
 });

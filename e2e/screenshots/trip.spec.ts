@@ -28,6 +28,9 @@ test('Trip check', async ({ page }) => {
     await pressButton(page, /^Destination/);
     await captureScreen(page, 'trip-destination');
     await pressButton(page, 'Back');
+    await pressButton(page, 'Choose from calendar: Arriving on');
+    await captureScreen(page, 'trip-calendar');
+    await pressButton(page, 'Close');
     await fillTrip(page, 'France', 60);
     await captureScreen(page, 'trip-form');
     await pressButton(page, 'Check passports');

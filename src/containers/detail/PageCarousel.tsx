@@ -17,6 +17,9 @@ const MIN_HEIGHT = 160;
 /** Mounts, and so decrypts, only the current page and one on each side. */
 const RENDER_WINDOW_SIZE = 2;
 
+/** As a fraction of the page width. */
+const RESTING_TOLERANCE = 0.02;
+
 export function PageCarousel({ pages, onOpenPage }: { pages: Page[]; onOpenPage(pageIndex: number): void }) {
     const styles = useStyles();
     const colors = useColors();
@@ -26,6 +29,11 @@ export function PageCarousel({ pages, onOpenPage }: { pages: Page[]; onOpenPage(
     const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, ...pageHeights));
     const dotStyle = { width: pages.length > 8 ? 10 : 14, height: 6, borderRadius: 3 };
 
+    // A press that ends a drag, or that stops a moving carousel, does not open the viewer.
+    function handlePagePress(pageIndex: number) {
+        if (Math.abs(progress.get() - pageIndex) < RESTING_TOLERANCE) onOpenPage(pageIndex);
+    }
+
     return (
         <View style={styles.container}>
             <Carousel
@@ -33,6 +41,10 @@ export function PageCarousel({ pages, onOpenPage }: { pages: Page[]; onOpenPage(
                 keyExtractor={(page) => page.id}
                 loop={false}
                 scrollEnabled={pages.length > 1}
+                // The default mode, `page`, returns to the old page after a slow drag of any length.
+                snapMode="nearest"
+                snapMomentum={0.2}
+                overscrollEnabled={false}
                 itemSize={width}
                 renderWindowSize={RENDER_WINDOW_SIZE}
                 progress={progress}
@@ -41,7 +53,7 @@ export function PageCarousel({ pages, onOpenPage }: { pages: Page[]; onOpenPage(
                 renderItem={({ item: page, index }) => (
                     <Tappable
                         aria-label={`Open page ${index + 1} of ${pages.length}`}
-                        onPress={() => onOpenPage(index)}
+                        onPress={() => handlePagePress(index)}
                         style={styles.page}
                     >
                         <PageImage

@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
         marginHorizontal: -10,
         marginVertical: -4,
     },
-    action: { alignItems: 'center', gap: 6, paddingVertical: 4, borderRadius: RADII.control },
+    action: { alignItems: 'center', gap: 6, padding: 4, borderRadius: RADII.control },
     label: { fontSize: 12, lineHeight: 16 },
 });

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { TripBanner } from './TripBanner';
 import { ActionButton } from '../../components/atoms/ActionButton';
@@ -31,6 +32,7 @@ export function TripFormContainer({ destination, onBack, onChooseDestination, on
     const colors = useColors();
     const people = usePeople();
     const today = useToday();
+    const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     const departureRef = useRef<TextInput>(null);
     const [dateOrder] = useState(getDeviceDateOrder);
     const [arrivalText, setArrivalText] = useState('');
@@ -49,11 +51,13 @@ export function TripFormContainer({ destination, onBack, onChooseDestination, on
         Keyboard.dismiss();
         setHasSubmitted(true);
         if (trip) onSubmit(trip);
+        else scrollRef.current?.scrollTo({ y: 0 });
     }
 
     return (
         <ScreenLayout
             header={{ title: 'Trip check', onBack }}
+            scrollRef={scrollRef}
             footer={<ActionButton label="Check passports" isDisabled={personIds.length === 0} onPress={submitTrip} />}
         >
             <TripBanner title="Can we all travel?" message="A passport can be refused months before it expires." />

@@ -69,7 +69,7 @@ export function TripResultContainer({ trip, onBack, ...cardCallbacks }: TripResu
             </Section>
             <Notice
                 icon={InfoCircleIcon}
-                title="Confirm with the destination before you book"
+                title="Confirm with the destination"
                 message="This checks passport validity, not whether you need a visa. Rules change and can differ by nationality."
             />
         </ScreenLayout>
