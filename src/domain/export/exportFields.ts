@@ -1,32 +1,37 @@
 import { getCountryName } from '../countries';
-import { formatDate } from '../dateFormat';
 import { getDocumentFields } from '../documentValidation';
+import { type FieldEntry, listFieldEntries } from '../fieldEntries';
 import type { IdentityDocument } from '../records';
 import type { FieldDef, Template } from '../template';
 import { includesPhrase } from './textMasking';
 
 /** The document's country is offered like a field. The colon keeps its key apart from the templates' keys. */
 const COUNTRY_FIELD = { key: 'document:country', label: 'Issued by', kind: 'text', role: 'none' } as const;
+/** A value that a newer release wrote has no definition here, and may be an identifier. */
+const UNKNOWN_FIELD = { kind: 'text', role: 'none', isIdentifier: true } as const;
 
 /** A single letter, such as the sex, also occurs in unrelated text. */
 export const MIN_PHRASE_LENGTH = 2;
 
-export interface ExportField extends Pick<FieldDef, 'key' | 'label' | 'kind' | 'role' | 'isIdentifier'> {
+/** `text` is not masked. */
+export interface ExportField extends FieldEntry, Pick<FieldDef, 'kind' | 'role' | 'isIdentifier'> {
     /** In stored form. */
     value: string;
-    /** In display form, not masked. */
-    text: string;
 }
 
 /** Returns the fields that have a value. */
 export function listExportFields(document: IdentityDocument, template: Template): ExportField[] {
-    const fields = getDocumentFields(template, document.customFields).flatMap((field): ExportField[] => {
-        const value = document.values[field.key];
-        const isIdentifier = field.isIdentifier || field.role === 'docNumber';
+    const definitions = getDocumentFields(template, document.customFields);
+    const fields = listFieldEntries(document, template).map((entry): ExportField => {
+        const { kind, role, isIdentifier } = definitions.find(({ key }) => key === entry.key) ?? UNKNOWN_FIELD;
 
-        return value
-            ? [{ ...field, isIdentifier, value, text: field.kind === 'date' ? formatDate(value) : value }]
-            : [];
+        return {
+            ...entry,
+            kind,
+            role,
+            isIdentifier: isIdentifier || role === 'docNumber',
+            value: document.values[entry.key] ?? '',
+        };
     });
     const countryName = document.country && getCountryName(document.country);
 
