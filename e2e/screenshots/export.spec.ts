@@ -22,7 +22,7 @@ test('export and share log', async ({ page }) => {
     await page.getByRole('checkbox', { name: /^Date of birth/ }).click();
     await captureScreen(page, 'export-fields');
     await pressButton(page, 'Close');
-    await page.getByText('Still visible on a page').scrollIntoViewIfNeeded();
+    await page.getByText(/^Still visible on page/).scrollIntoViewIfNeeded();
     await captureScreen(page, 'export-field-visible');
     await pressButton(page, 'Preview the PDF');
     await captureScreen(page, 'export-preview');

@@ -7,7 +7,7 @@ import { createStoredQuery } from './storedQuery';
 import { useOperation } from './useOperation';
 import type { ShareLogEntry } from '../domain/records';
 import type { OperationContext } from '../operations/context';
-import { type OutgoingFile, shareFile } from '../operations/shareFile';
+import { type CompletedShare, logCompletedShare, type OutgoingFile, shareFile } from '../operations/shareFile';
 import { listShareLogEntries } from '../storage/repositories/shareLogRepository';
 
 /** Long enough for the share sheet to cover the screen, so that a second tap cannot open another. */
@@ -18,8 +18,9 @@ export function useShareLog(): ShareLogEntry[] {
     return useSuspenseQuery(createStoredQuery(useOperationContext(), ['shareLog'], listShareLogEntries)).data;
 }
 
-async function shareFileWithFeedback(context: OperationContext, file: OutgoingFile): Promise<void> {
-    if ((await shareFile(context, file)).isCompleted) showSuccess('Shared, and recorded in your share log');
+async function logShareWithFeedback(context: OperationContext, share: CompletedShare): Promise<void> {
+    await logCompletedShare(context, share);
+    showSuccess('Shared, and recorded in your share log');
 }
 
 /** Resolves when `promise` settles or after `timeoutMs`, whichever is first. */
@@ -44,13 +45,23 @@ export function useFileShare<Input>(
     errorTitle: string
 ) {
     const context = useOperationContext();
-    const share = useOperation(shareFileWithFeedback, errorTitle);
+    const logging = useOperation(logShareWithFeedback, 'Shared, but not in the share log yet');
+
+    // Not a mutation: react-query keeps a timer running for as long as an unobserved mutation is pending.
+    function shareAndLog(file: OutgoingFile): Promise<void> {
+        return shareFile(context, file).then(
+            (share) => {
+                if (share) logging.mutate(share);
+            },
+            (error) => showError(error, errorTitle)
+        );
+    }
 
     return useMutation({
         async mutationFn(input: Input) {
             const file = await createFile(context, input);
 
-            if (file) await waitUntilSettled(share.mutateAsync(file), SHEET_OPENING_TIMEOUT_MS);
+            if (file) await waitUntilSettled(shareAndLog(file), SHEET_OPENING_TIMEOUT_MS);
         },
         onError: (error) => showError(error, errorTitle),
     });

@@ -141,7 +141,7 @@ describe('PDF export', () => {
         await pressButton(/^Fields/);
         await pressControl('checkbox', /^Date of birth/);
 
-        expect(await screen.findByText('Still visible on a page')).toBeOnTheScreen();
+        expect(await screen.findByText('Still visible on page 1')).toBeOnTheScreen();
     });
 });
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ExportFooter } from './ExportFooter';
 import { OmittedFieldsNotice } from './OmittedFieldsNotice';
@@ -36,7 +36,6 @@ export function ExportOptions({ documentId, draft, onOpenPreview, onReviewPage, 
     const { sharePdf, isPending, isSuccess, finishedPageCount } = useSharePdf();
     const [openSheet, setOpenSheet] = useState<'pages' | 'fields' | null>(null);
     const closeSheet = () => setOpenSheet(null);
-    const reviewFirstPage = () => onReviewPage(includedPages[0]?.id);
 
     function handleShare() {
         sharePdf({
@@ -66,7 +65,7 @@ export function ExportOptions({ documentId, draft, onOpenPreview, onReviewPage, 
             {!isPending && (
                 <OmittedFieldsNotice
                     draft={draft}
-                    onReview={reviewFirstPage}
+                    onReviewPage={onReviewPage}
                     onChoosePages={() => setOpenSheet('pages')}
                 />
             )}
@@ -88,7 +87,7 @@ export function ExportOptions({ documentId, draft, onOpenPreview, onReviewPage, 
                     onChange={(isOn) => updateOptions({ watermarkPurpose: isOn ? '' : null })}
                 />
                 {options.watermarkPurpose !== null && (
-                    <View style={{ marginBottom: 8 }}>
+                    <View style={styles.purposeField}>
                         <TextField
                             label="Who is it for?"
                             placeholder="Hotel Sol"
@@ -130,7 +129,7 @@ export function ExportOptions({ documentId, draft, onOpenPreview, onReviewPage, 
                                 : 'Checked by you'
                         }
                         isDisabled={isPending}
-                        onPress={reviewFirstPage}
+                        onPress={() => onReviewPage(includedPages[0]?.id)}
                     />
                 )}
             </View>
@@ -141,3 +140,7 @@ export function ExportOptions({ documentId, draft, onOpenPreview, onReviewPage, 
         </ScreenLayout>
     );
 }
+
+const styles = StyleSheet.create({
+    purposeField: { marginTop: 4, marginBottom: 8 },
+});

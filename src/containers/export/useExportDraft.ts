@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { isFieldInLine, listExportFields, listIdentifiers } from '../../domain/export/exportFields';
-import { containsFrame } from '../../domain/export/geometry';
+import { type ExportField, isFieldInLine, listExportFields, listIdentifiers } from '../../domain/export/exportFields';
+import { containsFrame, padFrame } from '../../domain/export/geometry';
 import { createPdfContent, type PdfOptions } from '../../domain/export/pdfContent';
 import type { Frame, OcrLine } from '../../domain/image';
 import type { IdentityDocument, Page } from '../../domain/records';
@@ -35,8 +35,13 @@ function toggleItem(items: string[], item: string): string[] {
     return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 
-function listUncoveredLines({ lines, boxes }: DraftPage): OcrLine[] {
-    return lines.filter(({ frame }) => !boxes.some((box) => containsFrame(box, frame)));
+/** Tests whether recognition found `field` outside the boxes. A line's frame has a margin that a box need not cover. */
+function isFieldExposed(field: ExportField, page: DraftPage): boolean {
+    return page.lines.some(({ text, frame }) => {
+        const textFrame = padFrame(frame, -Math.min(frame.width, frame.height) / 4, page);
+
+        return isFieldInLine(field, text) && !page.boxes.some((box) => containsFrame(box, textFrame));
+    });
 }
 
 /** The user's choices for one export, and everything that follows from them. */
@@ -78,7 +83,6 @@ void scan?.refetch();
     });
     const includedPages = pages.filter(({ isIncluded }) => isIncluded);
     const omittedFields = fields.filter(({ key }) => options.omittedFieldKeys.includes(key));
-    const uncoveredLines = omittedFields.length > 0 ? includedPages.flatMap(listUncoveredLines) : [];
 
     return {
         options,
@@ -88,8 +92,8 @@ void scan?.refetch();
         includedPages,
         unconfirmedPages: options.isMasked ? includedPages.filter(({ isConfirmed }) => !isConfirmed) : [],
         omittedFields,
-        /** The omitted fields that recognition found on an included page, outside the boxes. */
-        exposedFields: omittedFields.filter((field) => uncoveredLines.some(({ text }) => isFieldInLine(field, text))),
+exposedFields: omittedFields.filter((field) => includedPages.some((page) => isFieldExposed(field, page))),
+exposingPages: includedPages.filter((page) => omittedFields.some((field) => isFieldExposed(field, page))),
         hasEditedBoxes: pages.some(({ isEdited }) => isEdited),
         updateOptions: (changes: Partial<PdfOptions>) => setOptions((current) => ({ ...current, ...changes })),
         toggleField: (key: string) =>

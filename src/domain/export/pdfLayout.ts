@@ -25,10 +25,11 @@ export const PDF_COLORS = {
     caption: '#566B8A',
     rule: '#D2DDEC',
     box: '#000000',
-    watermark: '#5833BC',
+    /** Legible on paper and on a box. */
+    watermark: '#7A5CE6',
 };
 
-export const WATERMARK_OPACITY = 0.42;
+export const WATERMARK_OPACITY = 0.6;
 
 const A4_SIZE = { width: 595, height: 842 };
 const LETTER_SIZE = { width: 612, height: 792 };
