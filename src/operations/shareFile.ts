@@ -26,7 +26,11 @@ async function addPendingShare(manager: EntityManager, details: ShareDetails): P
 async function removePendingShare(manager: EntityManager, shareId: string): Promise<void> {
     const shares = await readSetting(manager, pendingSharesSetting);
 
-    await writeSetting(manager, pendingSharesSetting, shares.filter(({ id }) => id !== shareId));
+    await writeSetting(
+        manager,
+        pendingSharesSetting,
+        shares.filter(({ id }) => id !== shareId)
+    );
 }
 
 /**

@@ -54,7 +54,9 @@ describe('shareFile', () => {
     it('does not open the sheet if the pending share cannot be stored', async () => {
         const database = { ...context.database, transact: () => Promise.reject(new Error('Disk full')) };
 
-        await expect(shareFile({ ...context, database, reportError: jest.fn() }, FILE)).rejects.toMatchObject({ cause: { message: 'Disk full' } });
+        await expect(shareFile({ ...context, database, reportError: jest.fn() }, FILE)).rejects.toMatchObject({
+            cause: { message: 'Disk full' },
+        });
         expect(context.services.sharing.sharedFiles).toEqual([]);
     });
 });

@@ -70,7 +70,10 @@ export function BoxEditor({ page, selectedIndex, onSelect, onChange }: BoxEditor
         .onBegin((event) => setDragStart(toPagePoint(event)))
         .onUpdate((event) => setDragResult(computeDragResult(event)))
         .onEnd((event, isCompleted) => isCompleted && onChange(computeDragResult(event)))
-        .onFinalize(() => {setDragStart(null); setDragResult(null);});
+        .onFinalize(() => {
+            setDragStart(null);
+            setDragResult(null);
+        });
 
     return (
         <GestureDetector gesture={Gesture.Race(pan, tap)}>

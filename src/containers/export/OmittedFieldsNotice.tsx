@@ -12,8 +12,8 @@ interface OmittedFieldsNoticeProps {
 /** Recognition can miss a value, so an omitted field that it did not find still gets a caution. */
 export function OmittedFieldsNotice({ draft, onReviewPage, onChoosePages }: OmittedFieldsNoticeProps) {
     const { options, includedPages, omittedFields, exposedFields, exposingPages } = draft;
-const pageNumbers = formatList(exposingPages.map(({ pageNumber }) => String(pageNumber)));
-const pageToCover = exposingPages[0] ?? includedPages[0];
+    const pageNumbers = formatList(exposingPages.map(({ pageNumber }) => String(pageNumber)));
+    const pageToCover = exposingPages[0] ?? includedPages[0];
     const isExposed = exposedFields.length > 0;
 
     if (!pageToCover || omittedFields.length === 0) return null;
@@ -22,7 +22,9 @@ const pageToCover = exposingPages[0] ?? includedPages[0];
         <Notice
             icon={EyeIcon}
             tone={isExposed ? 'warning' : undefined}
-            title={isExposed ? `Still visible on ${exposingPages.length > 1 ? 'pages' : 'page'} ${pageNumbers}` : undefined}
+            title={
+                isExposed ? `Still visible on ${exposingPages.length > 1 ? 'pages' : 'page'} ${pageNumbers}` : undefined
+            }
             message={
                 isExposed
                     ? formatList(exposedFields.map(({ label }) => label))

@@ -63,7 +63,7 @@ export function useExportDraft(document: IdentityDocument, storedPages: Page[]) 
     const pages = storedPages.map((page, index): DraftPage => {
         const scan = scans[index];
         const suggestedBoxes = scan?.data?.suggestedBoxes ?? [];
-const boxes = reviews[page.id]?.boxes ?? suggestedBoxes;
+        const boxes = reviews[page.id]?.boxes ?? suggestedBoxes;
 
         return {
             ...page,
@@ -74,11 +74,11 @@ const boxes = reviews[page.id]?.boxes ?? suggestedBoxes;
             lines: scan?.data?.lines ?? [],
             suggestedBoxes,
             boxes: options.isMasked ? boxes : [],
-isEdited: boxes !== suggestedBoxes && boxes.length + suggestedBoxes.length > 0,
+            isEdited: boxes !== suggestedBoxes && boxes.length + suggestedBoxes.length > 0,
             retryRecognition() {
-setReviews((current) => ({ ...current, [page.id]: undefined }));
-void scan?.refetch();
-},
+                setReviews((current) => ({ ...current, [page.id]: undefined }));
+                void scan?.refetch();
+            },
         };
     });
     const includedPages = pages.filter(({ isIncluded }) => isIncluded);
@@ -92,8 +92,8 @@ void scan?.refetch();
         includedPages,
         unconfirmedPages: options.isMasked ? includedPages.filter(({ isConfirmed }) => !isConfirmed) : [],
         omittedFields,
-exposedFields: omittedFields.filter((field) => includedPages.some((page) => isFieldExposed(field, page))),
-exposingPages: includedPages.filter((page) => omittedFields.some((field) => isFieldExposed(field, page))),
+        exposedFields: omittedFields.filter((field) => includedPages.some((page) => isFieldExposed(field, page))),
+        exposingPages: includedPages.filter((page) => omittedFields.some((field) => isFieldExposed(field, page))),
         hasEditedBoxes: pages.some(({ isEdited }) => isEdited),
         updateOptions: (changes: Partial<PdfOptions>) => setOptions((current) => ({ ...current, ...changes })),
         toggleField: (key: string) =>
