@@ -19,6 +19,7 @@ function extendPaperTheme(baseTheme: MD3Theme, colors: Colors) {
             onSurfaceVariant: colors.textSecondary,
             error: colors.danger,
             backdrop: colors.scrim,
+            elevation: { ...baseTheme.colors.elevation, level3: colors.raisedSurface },
             inverseSurface: colors.text,
             inverseOnSurface: colors.background,
         },
