@@ -40,10 +40,11 @@ async function copyToDirectory(file: File, directory: Directory): Promise<void> 
     }
 }
 
-async function copyToStagingFile(file: File): Promise<File> {
+async function stagePickedFile(pickedFile: File): Promise<File> {
     const stagingFile = await createStagingFile('restore');
 
-    await file.copy(stagingFile, { overwrite: true });
+    // The iOS picker returns a temporary copy; the Android picker returns the user's document.
+    await pickedFile[Platform.OS === 'ios' ? 'move' : 'copy'](stagingFile, { overwrite: true });
 
     return stagingFile;
 }
@@ -88,8 +89,7 @@ export const deviceBackupFiles: BackupFiles = {
 
         if (!pickedFile) return null;
 
-        // The iOS picker returns a temporary copy.
-        const stagingFile = Platform.OS === 'ios' ? pickedFile : await copyToStagingFile(pickedFile);
+        const stagingFile = await stagePickedFile(pickedFile);
         const handle = stagingFile.open(FileMode.ReadOnly);
 
         return {

@@ -1,5 +1,12 @@
-import { createFile, deleteFile, downloadFile, getStartPageToken, listChanges, listFiles } from './driveApi';
-import type { DriveFile } from './driveApi';
+import {
+    createFile,
+    deleteFile,
+    downloadFile,
+    getStartPageToken,
+    listChanges,
+    listFiles,
+    type DriveFile,
+} from './driveApi';
 import { createDriveClient, DRIVE_SCOPE, type DriveOptions } from './driveClient';
 import { recoverFrom, rethrowAsStoreError, withStoreErrors } from './providerErrors';
 import type { DriveAuthorizationModule } from '../../../modules/cloud-storage';

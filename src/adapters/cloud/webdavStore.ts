@@ -9,6 +9,8 @@ type WebdavAccount = Extract<SyncAccount, { provider: 'webdav' }>;
 
 const DIRECTORY = '/Validay/';
 const OBJECT_NAME_PATTERN = /^[a-z0-9-]+$/;
+/** Differs between devices, and is constant for one launch, so a retry replaces the partial file of a failed upload. */
+const STAGING_SUFFIX = `.${Math.random().toString(36).slice(2)}.upload`;
 const ALLOWED_URL_PATTERN = /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i;
 
 /** Without a body, the server sends every property of every object. */
@@ -68,7 +70,7 @@ export function createWebdavStore({ url, username, password }: WebdavAccount): S
     /** Uploads under a name that `list` ignores, so another device never reads a partial object. */
     async function putObject({ id, bytes }: SyncObject): Promise<void> {
         const path = DIRECTORY + id;
-        const stagingPath = `${path}.${Math.random().toString(36).slice(2)}.upload`;
+        const stagingPath = path + STAGING_SUFFIX;
 
         await uploadFile(stagingPath, bytes).catch(
             recoverFrom(DIRECTORY_MISSING, () => createDirectory().then(() => uploadFile(stagingPath, bytes)))

@@ -82,8 +82,8 @@ export function BackupContainer({ onBack, onRestore }: BackupContainerProps) {
             </View>
             <Notice
                 icon={SmartphoneDeviceIcon}
-                title="Keep the file somewhere else too"
-                message="Your phone’s own backup and a transfer to a new phone carry no Validay documents. This file and your recovery key do, between iPhone and Android too."
+                title="Changing or losing your phone"
+                message="A phone transfer doesn’t carry your documents, and neither does your phone’s own backup. Keep this file and your recovery key somewhere else. They work on iPhone and Android."
             />
         </ScreenLayout>
     );

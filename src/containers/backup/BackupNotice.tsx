@@ -13,6 +13,7 @@ const DISMISSAL_DURATION_DAYS = 30;
 const MESSAGES = {
     never: 'Your documents are only on this phone. A backup keeps them safe if you lose it.',
     outdated: 'You’ve made changes since your last backup.',
+    incomplete: 'Some pages are missing from your last backup.',
     keyReplaced: 'Your recovery key has changed. Make a new backup that opens with it.',
 };
 

@@ -1,6 +1,6 @@
 import { formatBackupTime } from './backupLabels';
 import { SummaryCard } from './SummaryCard';
-import { ArchiveIcon, ClockRotateRightIcon, KeyIcon, ShieldCheckIcon } from '../../assets/icons';
+import { ArchiveIcon, ClockRotateRightIcon, KeyIcon, ShieldCheckIcon, WarningTriangleIcon } from '../../assets/icons';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
 import type { BackupReceipt } from '../../storage/settings/backupSettings';
 import { useBackupProgressStore, useLastBackup, usePageCount } from '../../store/backup';
@@ -11,6 +11,7 @@ const HEADINGS = {
     never: { icon: ArchiveIcon, tone: 'accent', title: 'No backup yet' },
     current: { icon: ShieldCheckIcon, tone: 'success', title: 'Your backup is up to date' },
     outdated: { icon: ClockRotateRightIcon, tone: 'warning', title: 'Some changes aren’t backed up' },
+    incomplete: { icon: WarningTriangleIcon, tone: 'warning', title: 'Your backup is incomplete' },
     keyReplaced: { icon: KeyIcon, tone: 'warning', title: 'Make a new backup' },
 } as const;
 

@@ -1,6 +1,6 @@
 import type { BackupReceipt } from '../../storage/settings/backupSettings';
 
-export type BackupStatus = 'never' | 'keyReplaced' | 'outdated' | 'current';
+export type BackupStatus = 'never' | 'keyReplaced' | 'outdated' | 'incomplete' | 'current';
 
 export function getBackupStatus(
     lastBackup: BackupReceipt | null,
@@ -8,6 +8,7 @@ export function getBackupStatus(
 ): BackupStatus {
     if (!lastBackup) return 'never';
     if (lastBackup.keyId !== current.keyId) return 'keyReplaced';
+    if (lastBackup.revision !== current.revision) return 'outdated';
 
-    return lastBackup.revision === current.revision ? 'current' : 'outdated';
+    return lastBackup.unreadablePageCount > 0 ? 'incomplete' : 'current';
 }

@@ -75,7 +75,9 @@ export async function restoreBackup(
         await addRecoveryKey(context.services.keyStore, backup.key);
 
         return await commitChange(context, async (change) => {
-            const { people, documents, pages } = groupRecords(await mergeRecords(change, plan.records));
+            const writtenRecords = await mergeRecords(change, plan.records);
+            // An unedited "Me" is not written, but counts as restored on a fresh install.
+            const { people, documents, pages } = groupRecords(isFreshInstall ? plan.records : writtenRecords);
 
             if (isFreshInstall) await recordAsLastBackup(change.manager, backup);
 

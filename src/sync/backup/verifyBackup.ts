@@ -1,12 +1,21 @@
 import * as z from 'zod/mini';
 
-import { type ArchiveHeader, type Chunk, CHUNK_TYPES, type ChunkPosition, FIRST_CHUNK_POSITION , openArchive, type ReadChunk } from './archive';
+import {
+    type ArchiveHeader,
+    type Chunk,
+    CHUNK_TYPES,
+    type ChunkPosition,
+    FIRST_CHUNK_POSITION,
+    openArchive,
+    type ReadChunk,
+} from './archive';
 import { BackupError } from './backupError';
 import type { ProgressListener } from './createBackup';
 import type { Timestamp } from '../../domain/records';
 import type { TaggedRecord } from '../../domain/taggedRecord';
 import type { BackupReader } from '../../services/backupFiles';
 import type { Cipher } from '../../services/cipher';
+import type { PageVariant } from '../../storage/pageStore';
 import type { RecoveryKey } from '../keys/recoveryKey';
 import { taggedRecordSchema, timestampSchema } from '../recordSchemas';
 
@@ -20,18 +29,13 @@ export interface BackupFile {
     header: ArchiveHeader;
 }
 
-export interface PageJpegs {
-    image: Uint8Array;
-    thumbnail: Uint8Array;
-}
-
 export interface VerifiedBackup {
     createdAt: Timestamp;
     key: RecoveryKey;
     /** Live records only. */
     records: TaggedRecord[];
     /** Reads from the file again, so it works until the reader is closed. */
-    readPageJpegs(pageId: string): Promise<PageJpegs>;
+    readPageJpegs(pageId: string): Promise<Record<PageVariant, Uint8Array>>;
 }
 
 function parseChunk<Value>({ type, plaintext }: Chunk, schema: z.ZodMiniType<Value>): Value {
