@@ -1,0 +1,10 @@
+import { SYNC_STORE_CONTRACT } from './syncStoreContract';
+import { createFakeSyncStore } from '../fakeSyncStore';
+
+describe.each([true, false])('fake store with hasChangeFeed %s', (hasChangeFeed) => {
+    it.each(Object.entries(SYNC_STORE_CONTRACT))('%s', (_title, runCase) => {
+        const store = createFakeSyncStore({ hasChangeFeed });
+
+        return runCase(() => store);
+    });
+});
