@@ -38,6 +38,11 @@ test('Trip check', async ({ page }) => {
     await pressButton(page, /^Tom Rivera: Renew first/);
     await pressButton(page, 'Start renewal');
     await pressButton(page, 'Back');
+    await pressButton(page, /^Mia Rivera: Renew first/);
+    await pressButton(page, 'More actions');
+    await pressButton(page, /^Archive/);
+    await page.getByText('No longer in use').waitFor();
+    await pressButton(page, 'Back');
     await pressButton(page, 'Back');
     await fillTrip(page, 'Morocco', 60);
     await pressButton(page, 'Check passports');

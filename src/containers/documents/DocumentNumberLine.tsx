@@ -6,9 +6,9 @@ import { getCountryName } from '../../domain/countries';
 import { maskDocumentNumber } from '../../domain/documentNumber';
 import type { IdentityDocument } from '../../domain/records';
 
-/** `•••• 1372`. The mask has a fixed length, so a long number does not push the visible characters out of the row. */
-export function formatShortNumber(docNumber: string): string {
-    return maskDocumentNumber(docNumber).replace(/^•+/, '•••• ').trim();
+/** The characters that masking leaves visible; empty for a short number. */
+export function getUnmaskedSuffix(docNumber: string): string {
+    return maskDocumentNumber(docNumber).replace(/^•+/, '');
 }
 
 /** The flag and the masked number, or the country's name if the document has no number. */
@@ -19,7 +19,7 @@ export function DocumentNumberLine({ document: { country, docNumber } }: { docum
         <View style={styles.line}>
             <Flag country={country} />
             <AppText variant="hint" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.text}>
-                {docNumber ? formatShortNumber(docNumber) : country && getCountryName(country)}
+                {docNumber ? `•••• ${getUnmaskedSuffix(docNumber)}` : country && getCountryName(country)}
             </AppText>
         </View>
     );

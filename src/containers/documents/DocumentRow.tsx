@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { DocumentNumberLine, formatShortNumber } from './DocumentNumberLine';
+import { DocumentNumberLine, getUnmaskedSuffix } from './DocumentNumberLine';
 import { AppText } from '../../components/atoms/AppText';
 import { BAND_TONES } from '../../components/atoms/DaysLeftPill';
 import { DocumentTypeIcon } from '../../components/atoms/DocumentTypeIcon';
@@ -39,7 +39,8 @@ export function DocumentRow({ document, onPress }: { document: IdentityDocument;
     const { label, tone } = getRowStatus(document, useToday());
     const isStatusInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
     const status = tone ? <Pill label={label} tone={tone} /> : <AppText variant="hint">{label}</AppText>;
-    const spokenNumber = formatShortNumber(docNumber).replace('••••', '').replace(' ', 'ending in ');
+    const numberSuffix = getUnmaskedSuffix(docNumber);
+    const spokenNumber = numberSuffix && `ending in ${numberSuffix}`;
 
     return (
         <ListRow

@@ -14,10 +14,9 @@ import type { Person } from '../../domain/records';
 import type { TravellerCheck, Verdict } from '../../domain/trip/travellerCheck';
 import type { Trip } from '../../domain/trip/trip';
 import {
-    formatAlternative,
-    formatCheckExplanation,
     formatDocumentName,
     formatPermitProblem,
+    formatTravellerExplanation,
     VERDICT_LABELS,
 } from '../../domain/trip/tripLabels';
 import type { Tone } from '../../theme/colors';
@@ -40,13 +39,10 @@ interface TravellerCardProps {
 
 export function TravellerCard({ person, check, trip, onOpenDocument, onAddDocument }: TravellerCardProps) {
     const colors = useColors();
-    const { verdict, selectedCheck, alternativeCheck, permitProblems } = check;
+    const { verdict, selectedCheck, permitProblems } = check;
     const document = selectedCheck?.document;
     const documentName = document ? formatDocumentName(document) : 'Add a passport';
-    const explanation = selectedCheck
-        ? formatCheckExplanation(selectedCheck, trip)
-        : 'Passport cards and archived passports don’t count.';
-    const details = alternativeCheck ? `${explanation} ${formatAlternative(alternativeCheck)}` : explanation;
+    const details = formatTravellerExplanation(check, trip);
 
     return (
         <DividedCard>

@@ -22,7 +22,7 @@ const entryRuleSchema = z.strictObject({
     /** Advice that the check does not test. */
     note: z.optional(z.string()),
     /** The governments whose travel advice gives the rule. Empty for the fallback rule. */
-    advisers: z.array(z.string()),
+    sourceGovernments: z.array(z.string()),
 });
 
 export type EntryRule = z.infer<typeof entryRuleSchema>;
@@ -39,7 +39,7 @@ export function getEntryRule(destination: string): EntryRule {
 
     return rule
         ? entryRuleSchema.parse(rule)
-        : { countries: [destination], validity: { count: 6, unit: 'month', from: 'departure' }, advisers: [] };
+        : { countries: [destination], validity: { count: 6, unit: 'month', from: 'departure' }, sourceGovernments: [] };
 }
 
 export function isFreeMovementCountry(country: string): boolean {

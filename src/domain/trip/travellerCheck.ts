@@ -20,6 +20,8 @@ export interface TravellerCheck {
     verdict: Verdict;
     /** The check that determines `verdict`; null for `noPassport`. */
     selectedCheck: TravelDocumentCheck | null;
+    /** True if the person has another document that could be used for this trip. */
+    hasSeveralDocuments: boolean;
     /** A foreign document that passes, while the person's own passport for the destination does not. */
     alternativeCheck: TravelDocumentCheck | null;
     permitProblems: PermitProblem[];
@@ -59,6 +61,7 @@ export function checkTraveller(documents: TemplatedDocument[], trip: Trip): Trav
     return {
         verdict,
         selectedCheck,
+        hasSeveralDocuments: checks.length > 1,
         alternativeCheck: verdict === 'fine' ? null : (checks.find(({ outcome }) => outcome === 'valid') ?? null),
         permitProblems: permits.flatMap((permit) => listPermitProblems(permit, passports, trip)),
     };

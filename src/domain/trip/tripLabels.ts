@@ -27,7 +27,7 @@ export function formatDocumentName({ title, country }: IdentityDocument): string
     return country ? `${title} (${getCountryName(country)})` : title;
 }
 
-export function formatCheckExplanation(check: TravelDocumentCheck, trip: Trip): string {
+function formatCheckExplanation(check: TravelDocumentCheck, trip: Trip): string {
     const { document, isPassport, basis, outcome, requiredExpiryDate } = check;
     const validityText = document.expiryDate ? `Valid until ${formatDate(document.expiryDate)}` : 'Does not expire';
     const requirementText = `must be valid until at least ${formatDate(requiredExpiryDate)}.`;
@@ -52,8 +52,18 @@ export function formatCheckExplanation(check: TravelDocumentCheck, trip: Trip): 
     }
 }
 
-export function formatAlternative({ document }: TravelDocumentCheck): string {
-    return `${formatDocumentName(document)} is valid for this trip, but many countries require their citizens to enter on their own passport.`;
+export function formatTravellerExplanation(check: TravellerCheck, trip: Trip): string {
+    const { verdict, selectedCheck, hasSeveralDocuments, alternativeCheck } = check;
+
+    if (!selectedCheck) return 'Passport cards and archived passports don’t count.';
+
+    const explanation = formatCheckExplanation(selectedCheck, trip);
+
+    if (alternativeCheck) {
+        return `${explanation} ${formatDocumentName(alternativeCheck.document)} is valid for this trip, but many countries require their citizens to enter on their own passport.`;
+    }
+
+    return verdict === 'fine' && hasSeveralDocuments ? `Travel on this one. ${explanation}` : explanation;
 }
 
 export function formatPermitProblem({ document: { expiryDate }, problem }: PermitProblem): string {
@@ -101,7 +111,7 @@ function formatExemption(rule: EntryRule, destination: string): string | undefin
 export function describeEntryRule(destination: string) {
     const rule = getEntryRule(destination);
     const name = rule.areaName ?? getCountryName(destination);
-    const isFallback = rule.advisers.length === 0;
+    const isFallback = rule.sourceGovernments.length === 0;
     const conflictText = rule.hasSourceConflict ? ' They differ, so Validay uses the stricter rule.' : '';
 
     return {
@@ -109,6 +119,6 @@ export function describeEntryRule(destination: string) {
         requirement: [formatRequirement(rule), formatExemption(rule, destination), rule.note].filter(Boolean).join(' '),
         source: isFallback
             ? `Validay has no rule for ${name}, so it assumes six months.`
-            : `From ${formatList(rule.advisers)} government travel advice, ${formatMonthYear(ADVICE_DATE)}.${conflictText}`,
+            : `From ${formatList(rule.sourceGovernments)} government travel advice, ${formatMonthYear(ADVICE_DATE)}.${conflictText}`,
     };
 }

@@ -5,7 +5,7 @@ import { describeEntryRule } from '../../../src/domain/trip/tripLabels';
 const COUNTRY_CODES = COUNTRIES.map(({ code }) => code);
 
 it('has a valid, sourced rule for 77 countries', () => {
-    expect(COUNTRY_CODES.filter((code) => getEntryRule(code).advisers.length > 0)).toHaveLength(77);
+    expect(COUNTRY_CODES.filter((code) => getEntryRule(code).sourceGovernments.length > 0)).toHaveLength(77);
 });
 
 it('counts the 27 EU states, 3 other EEA states and Switzerland as the free movement area', () => {
