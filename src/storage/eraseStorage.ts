@@ -1,6 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { deleteAllPageFiles } from './pageStore';
+import { entitlementSetting } from './settings/entitlementSetting';
 import type { Entitlement } from '../domain/records';
 import type { FileStore } from '../services/fileStore';
 import { SECRET_NAMES } from '../services/keyStore';
@@ -18,6 +19,15 @@ export function writeEraseMarker(fileStore: FileStore, entitlement: Entitlement)
 
 export function deleteEraseMarker(fileStore: FileStore): Promise<void> {
     return fileStore.deleteFile(ERASE_MARKER_PATH);
+}
+
+/** A power loss can truncate the marker, which must not block every launch. The store then supplies the entitlement. */
+function parseEraseMarker(bytes: Uint8Array): Entitlement {
+    try {
+        return JSON.parse(new TextDecoder().decode(bytes));
+    } catch {
+        return entitlementSetting.defaultValue;
+    }
 }
 
 /** Deletes the keys first, which makes whatever an interruption leaves behind unreadable. */
@@ -39,7 +49,7 @@ export async function runPendingErase(services: Services): Promise<Entitlement |
     try {
         await eraseStorage(services);
 
-        return JSON.parse(new TextDecoder().decode(await fileStore.readFile(ERASE_MARKER_PATH)));
+        return parseEraseMarker(await fileStore.readFile(ERASE_MARKER_PATH));
     } catch (cause) {
         throw new EraseError('Failed to complete the pending erase', { cause });
     }

@@ -144,6 +144,14 @@ describe('erase', () => {
         expect((await readDeviceState(services)).secretNames).toEqual([]);
     });
 
+    it('completes when the marker is truncated', async () => {
+        const services = await createServicesWithPendingErase();
+
+        await services.fileStore.writeFile('erase.json', new Uint8Array(0));
+
+        expect(await (await openStorage(services)).database.read(listDocuments)).toEqual([]);
+    });
+
     it('keeps a document that is saved after the erase', async () => {
         const services = await createServicesWithPendingErase();
 

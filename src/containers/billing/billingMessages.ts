@@ -53,5 +53,5 @@ export function formatPlanPrice({ price, period }: Plan): string {
 }
 
 export function formatRenewalTerms(plan: Plan): string {
-    return `${plan.title} costs ${formatPlanPrice(plan)}, charged to your ${STORE.account}. It renews automatically each ${plan.period}, unless you cancel it in ${STORE.name} at least 24 hours before it renews.`;
+    return `${plan.title} costs ${formatPlanPrice(plan)}, charged to your ${STORE.account}. It renews automatically each ${plan.period}, unless you cancel it in ${STORE.name} at least 24 hours beforehand.`;
 }
