@@ -119,6 +119,9 @@ describe('erase', () => {
         const expectedState = await readFreshProState();
         let isComplete = false;
 
+        // TypeORM logs each interrupted migration.
+        jest.spyOn(console, 'log').mockImplementation(() => {});
+
         for (let stepIndex = 0; !isComplete; stepIndex++) {
             const services = await createServicesWithPendingErase();
 
