@@ -12,6 +12,8 @@ export interface DraftPage extends PageContent {
     isRecognitionPending: boolean;
     /** True once the user has rotated the page, which recognition must not undo. */
     isOrientationFixed: boolean;
+    /** Of the scanner's frame, until the photo has been read. Null for other pages. */
+    frameAspectRatio: number | null;
 }
 
 /** The recognized text of a page. It outlives the page, so removing an image does not empty the form. */
@@ -71,7 +73,16 @@ export function createDraft(documentId: string, mode: DraftMode, step: DraftStep
 }
 
 export function createDraftPage({ id, filePath, width, height, ocrText }: PageContent, isNew: boolean): DraftPage {
-    return { id, filePath, width, height, ocrText, isRecognitionPending: isNew, isOrientationFixed: false };
+    return {
+        id,
+        filePath,
+        width,
+        height,
+        ocrText,
+        isRecognitionPending: isNew,
+        isOrientationFixed: false,
+        frameAspectRatio: null,
+    };
 }
 
 function getDocumentDetails({ personId, templateId, country, title, customFields, reminderOffsets }: IdentityDocument) {

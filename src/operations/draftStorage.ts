@@ -62,7 +62,7 @@ export function commitDraft(context: OperationContext, draft: Draft, details: Dr
             // Sync may have deleted an original page, and its file, during the edit.
             pages: pages
                 .filter(({ id }) => !originalPageIds.includes(id) || storedPageIds.includes(id))
-                .map(({ isRecognitionPending, isOrientationFixed, ...content }) => content),
+                .map(({ isRecognitionPending, isOrientationFixed, frameAspectRatio, ...content }) => content),
             removedPageIds: originalPageIds.filter((id) => !pages.some((page) => page.id === id)),
         });
     });

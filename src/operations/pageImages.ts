@@ -7,15 +7,17 @@ import { ExpectedError } from '../domain/errors';
 import type { ImageFile, OcrLine, OcrScript } from '../domain/image';
 import { MAX_PAGE_EDGE_PIXELS, MAX_SOURCE_IMAGE_PIXELS } from '../domain/limits';
 import type { PageContent } from '../domain/records';
+import { findDocumentCrop } from '../domain/scannerFrame';
 import { extractFields } from '../recognition/extractFields';
 import type { Extraction } from '../recognition/types';
 
 const RETRY_ROTATIONS = [90, 270, 180] as const;
 
 export interface PageRecognition {
-    /** A newly stored page if the image had to be rotated. */
+    /** A newly stored page if the image was rotated or cropped. */
     page: PageContent;
     lines: OcrLine[];
+    /** Its frames refer to the image before a crop. */
     extraction: Extraction;
 }
 
@@ -67,6 +69,26 @@ function isUsefulExtraction({ fields }: Extraction): boolean {
     return values.length > 1 || values.some((field) => field && !field.reviewReason);
 }
 
+/** Removes the background above and below the document from a camera photo. */
+async function cropToDocument(
+    context: OperationContext,
+    image: ImageFile,
+    frameAspectRatio: number | null,
+    recognition: PageRecognition
+): Promise<PageRecognition> {
+    const crop = frameAspectRatio && findDocumentCrop(image, frameAspectRatio, recognition.lines);
+
+    if (!crop) return recognition;
+
+    const croppedImage = await context.services.imageProcessor.cropImage(image.uri, crop);
+
+    return {
+        ...recognition,
+        page: await withTemporaryImage(context, croppedImage, () => storePageImage(context, croppedImage)),
+        lines: recognition.lines.map(({ text, frame }) => ({ text, frame: { ...frame, top: frame.top - crop.top } })),
+    };
+}
+
 /** Tries the other orientations if the page yields nothing useful. */
 export function recognizePage(
     context: OperationContext,
@@ -89,16 +111,15 @@ export function recognizePage(
 
     return withPageImageFile(context, page, async (image) => {
         const unrotatedResult = { page, ...(await recognizeImage(image)) };
+        const isOrientationKnown = page.isOrientationFixed || isUsefulExtraction(unrotatedResult.extraction);
 
-        if (page.isOrientationFixed || isUsefulExtraction(unrotatedResult.extraction)) return unrotatedResult;
-
-        for (const degrees of RETRY_ROTATIONS) {
+        for (const degrees of isOrientationKnown ? [] : RETRY_ROTATIONS) {
             const rotatedImage = await imageProcessor.rotateImage(image.uri, degrees);
             const rotatedResult = await withTemporaryImage(context, rotatedImage, storeIfUseful);
 
             if (rotatedResult) return rotatedResult;
         }
 
-        return unrotatedResult;
+        return cropToDocument(context, image, page.frameAspectRatio, unrotatedResult).catch(() => unrotatedResult);
     });
 }

@@ -12,11 +12,13 @@ import { FlashIcon, FlashOffIcon, NavArrowLeftIcon, XmarkIcon } from '../../asse
 import { AppText } from '../../components/atoms/AppText';
 import { IconButton } from '../../components/atoms/IconButton';
 import { MAX_PAGE_COUNT } from '../../domain/limits';
+import { getFrameAspectRatio } from '../../domain/scannerFrame';
 import type { CombinedScans } from '../../recognition/combineScans';
 import { addPhotos, countDraftPages } from '../../store/draft/draftPages';
 import { useDraftStore } from '../../store/draft/draftStore';
 import { showError } from '../../store/errorStore';
 import { useOperationContext } from '../../store/session';
+import { getTemplate } from '../../templates/lookup';
 import { useColors } from '../../theme/theme';
 import type { StepProps } from '../editor/steps/StepLayout';
 
@@ -37,11 +39,13 @@ export function Scanner({ draft, scans, isActive, onBack, onClose, onOpenLibrary
     const [isReady, setIsReady] = useState(false);
     const [isTorchOn, setIsTorchOn] = useState(false);
     const pageCount = useDraftStore(countDraftPages);
+    const template = draft.templateId ? getTemplate(draft.templateId) : null;
+    const frameAspectRatio = getFrameAspectRatio(template);
     const capture = useMutation({
         mutationFn: async () => cameraRef.current?.takePictureAsync(),
         onMutate: () => void impactAsync(),
         // The import is not awaited, so the next page can be taken while this one is stored and read.
-        onSuccess: (photo) => void (photo && addPhotos(context, [photo]).catch(showError)),
+        onSuccess: (photo) => void (photo && addPhotos(context, [{ ...photo, frameAspectRatio }]).catch(showError)),
         onError: (error) => showError(error, 'Couldn’t take the photo'),
     });
 
@@ -81,7 +85,7 @@ export function Scanner({ draft, scans, isActive, onBack, onClose, onOpenLibrary
                         style={StyleSheet.absoluteFill}
                     />
                 )}
-                <ScannerOverlay draft={draft} scans={scans} pageCount={pageCount} />
+                <ScannerOverlay draft={draft} template={template} scans={scans} pageCount={pageCount} />
             </View>
             <ScannerControls
                 draft={draft}

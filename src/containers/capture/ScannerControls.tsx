@@ -42,11 +42,37 @@ function ControlButton({ label, isPrimary, isDisabled, onPress }: ControlButtonP
     );
 }
 
+function PageStrip({ pages }: Pick<Draft, 'pages'>) {
+    const styles = useStyles();
+    const scrollRef = useRef<ScrollView>(null);
+
+    return (
+        <ScrollView
+            ref={scrollRef}
+            horizontal
+            tabIndex={0}
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.strip}
+            onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
+        >
+            {pages.map((page, index) => (
+                <PageImage
+                    key={page.id}
+                    filePath={page.filePath}
+                    variant="thumbnail"
+                    label={`Page ${index + 1}`}
+                    contentFit="cover"
+                    style={styles.thumbnail}
+                />
+            ))}
+        </ScrollView>
+    );
+}
+
 /** The page strip, and the row with the shutter. */
 export function ScannerControls({ draft, pageCount, isCameraReady, isCapturing, ...actions }: ScannerControlsProps) {
     const styles = useStyles();
     const colors = useColors();
-    const stripRef = useRef<ScrollView>(null);
     const lastPage = draft.pages.at(-1);
     const isFull = pageCount >= MAX_PAGE_COUNT;
     const canCapture = isCameraReady && !isCapturing && !isFull;
@@ -55,25 +81,13 @@ export function ScannerControls({ draft, pageCount, isCameraReady, isCapturing, 
     return (
         <View style={styles.controls}>
             <View style={styles.stripRow}>
-                <ScrollView
-                    ref={stripRef}
-                    horizontal
-                    tabIndex={0}
-                    showsHorizontalScrollIndicator={false}
-                    contentContainerStyle={styles.strip}
-                    onContentSizeChange={() => stripRef.current?.scrollToEnd()}
-                >
-                    {draft.pages.map((page, index) => (
-                        <PageImage
-                            key={page.id}
-                            filePath={page.filePath}
-                            variant="thumbnail"
-                            label={`Page ${index + 1}`}
-                            contentFit="cover"
-                            style={styles.thumbnail}
-                        />
-                    ))}
-                </ScrollView>
+                {lastPage ? (
+                    <PageStrip pages={draft.pages} />
+                ) : (
+                    <AppText variant="hint" color={colors.onViewer} maxFontSizeMultiplier={1.2} style={styles.note}>
+                        Read on this phone only
+                    </AppText>
+                )}
                 <IconButton
                     icon={MediaImageIcon}
                     label="Photo library"
@@ -122,6 +136,7 @@ const useStyles = createThemedStyles((colors) => ({
     controls: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 },
     stripRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     strip: { gap: 8 },
+    note: { flex: 1, paddingLeft: MIN_TOUCH_SIZE + 8, textAlign: 'center', opacity: 0.75 },
     thumbnail: { width: 62, height: MIN_TOUCH_SIZE, borderRadius: RADII.pill },
     shutterRow: { flexDirection: 'row' },
     side: { flex: 1, alignItems: 'flex-start', paddingTop: 12 },

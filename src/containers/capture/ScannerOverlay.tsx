@@ -7,18 +7,16 @@ import { Pill } from '../../components/atoms/Pill';
 import type { Draft } from '../../domain/draft';
 import { formatList } from '../../domain/labels';
 import { MAX_PAGE_COUNT } from '../../domain/limits';
+import { getFrameAspectRatio } from '../../domain/scannerFrame';
 import type { Template } from '../../domain/template';
 import type { CombinedScans } from '../../recognition/combineScans';
 import { PAGE_LIMIT_MESSAGE } from '../../store/draft/draftPages';
 import { usePeople, useReadOnlyPersonIds } from '../../store/people';
-import { getTemplate } from '../../templates/lookup';
 import type { Tone } from '../../theme/colors';
 import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/theme';
 import { usePageProgress } from '../editor/usePageProgress';
 
-/** ISO/IEC 7810 ID-3 and ID-1, and ISO 216. */
-const ASPECT_RATIOS = { booklet: 125 / 88, card: 85.6 / 54, sheet: 210 / 297 };
 const BRACKET_LENGTH = 32;
 const BRACKET_STROKE = 3;
 /** The height that the guidance above the frame and the status below it need together. */
@@ -26,16 +24,9 @@ const TEXT_CLEARANCE = 128;
 
 interface ScannerOverlayProps {
     draft: Draft;
+    template: Template | null;
     scans: CombinedScans;
     pageCount: number;
-}
-
-function getDocumentShape(template: Template | null): keyof typeof ASPECT_RATIOS {
-    if (!template) return 'booklet';
-    if (template.mrzFormat === 'TD1' || template.pageCount === 2) return 'card';
-    if (template.hasMrz) return 'booklet';
-
-    return template.docType === 'id_card' || template.docType === 'driving_licence' ? 'card' : 'sheet';
 }
 
 function getGuidance(template: Template | null, pageCount: number): string {
@@ -60,39 +51,34 @@ function getLastPageStatus({ pages, scans }: Draft, { fields }: CombinedScans): 
         : { label: `Page ${pages.length} read on this phone`, tone: 'success' };
 }
 
+/** The dark outline keeps the brackets visible over a white page. */
 function FrameBrackets({ width, height }: { width: number; height: number }) {
-    const [left, top, right, bottom] = [
-        BRACKET_STROKE,
-        BRACKET_STROKE,
-        width - BRACKET_STROKE,
-        height - BRACKET_STROKE,
-    ];
-    const length = BRACKET_LENGTH;
+    const colors = useColors();
+    const inset = BRACKET_STROKE;
+    const path = [
+        `M${inset} ${inset + BRACKET_LENGTH}V${inset}h${BRACKET_LENGTH}`,
+        `M${width - inset} ${inset + BRACKET_LENGTH}V${inset}h${-BRACKET_LENGTH}`,
+        `M${inset} ${height - inset - BRACKET_LENGTH}V${height - inset}h${BRACKET_LENGTH}`,
+        `M${width - inset} ${height - inset - BRACKET_LENGTH}V${height - inset}h${-BRACKET_LENGTH}`,
+    ].join('');
 
     return (
-        <Svg width={width} height={height} aria-hidden>
-            <Path
-                d={`M${left} ${top + length}V${top}h${length}M${right - length} ${top}H${right}v${length}M${right} ${bottom - length}V${bottom}h${-length}M${left + length} ${bottom}H${left}v${-length}`}
-                fill="none"
-                stroke={useColors().onViewer}
-                strokeWidth={BRACKET_STROKE}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-            />
+        <Svg width={width} height={height} fill="none" strokeLinecap="round" strokeLinejoin="round" aria-hidden>
+            <Path d={path} stroke={colors.scrim} strokeWidth={2 * BRACKET_STROKE} />
+            <Path d={path} stroke={colors.onViewer} strokeWidth={BRACKET_STROKE} />
         </Svg>
     );
 }
 
 /** The guidance, the frame in the document's shape, and the state of recognition. */
-export function ScannerOverlay({ draft, scans, pageCount }: ScannerOverlayProps) {
+export function ScannerOverlay({ draft, template, scans, pageCount }: ScannerOverlayProps) {
     const styles = useStyles();
     const colors = useColors();
     const [size, setSize] = useState({ width: 0, height: 0 });
     const progress = usePageProgress(draft);
     const readOnlyPersonIds = useReadOnlyPersonIds();
     const readOnlyNames = usePeople().flatMap(({ id, name }) => (readOnlyPersonIds.has(id) ? name : []));
-    const template = draft.templateId ? getTemplate(draft.templateId) : null;
-    const aspectRatio = ASPECT_RATIOS[getDocumentShape(template)];
+    const aspectRatio = getFrameAspectRatio(template);
     const frameWidth = Math.min(size.width - 2 * SCREEN_MARGIN, (size.height - TEXT_CLEARANCE) * aspectRatio);
     const status = progress ? { label: progress.label, tone: 'neutral' as const } : getLastPageStatus(draft, scans);
 

@@ -54,7 +54,7 @@ function DraftStarter({ request, ...navigation }: EditorContainerProps) {
         <ScreenLayout header={header}>
             <EmptyState icon={PageEditIcon} title="Finish your draft first?" message={describeDraft(unfinishedDraft)}>
                 <ActionButton label="Continue the draft" onPress={() => setResumedDraft(unfinishedDraft)} />
-                <ActionButton label="Discard the draft" variant="dangerText" onPress={() => startDraft(request)} />
+                <ActionButton label="Discard it and go on" variant="dangerText" onPress={() => startDraft(request)} />
             </EmptyState>
         </ScreenLayout>
     );

@@ -13,6 +13,7 @@ import { chooseDraftTemplate } from '../../store/draft/draftRecognition';
 import { editDraft, updateDraft } from '../../store/draft/draftStore';
 import { usePeople, useReadOnlyPersonIds } from '../../store/people';
 import { useOperationContext } from '../../store/session';
+import type { TemplateChoice } from '../../templates/templateSearch';
 import { CameraStep } from '../capture/CameraStep';
 import { CountryList } from '../shared/CountryList';
 
@@ -33,6 +34,7 @@ export function EditorStep({ draft, detour, onDetour, onBack, onClose, ...props 
     const readOnlyPersonIds = useReadOnlyPersonIds();
     const draftPerson = findDraftPerson(draft, scans, usePeople());
     const person = draftPerson && !readOnlyPersonIds.has(draftPerson.id) ? draftPerson : undefined;
+    const { templateId } = draft;
     const stepProps = { draft, onBack, onClose };
     const step = detour ?? draft.step;
 
@@ -43,31 +45,28 @@ export function EditorStep({ draft, detour, onDetour, onBack, onClose, ...props 
         onDetour(null);
     }
 
+    function selectTemplate(choice: TemplateChoice) {
+        chooseDraftTemplate(context, choice);
+        completeStep('method');
+    }
+
     if (step === 'camera') return <CameraStep {...stepProps} scans={scans} onDone={() => completeStep('review')} />;
     if (step === 'method') return <MethodStep {...stepProps} onSelect={completeStep} />;
 
-    if (step === 'country') {
+    if (step === 'country' && templateId) {
         return (
             <ScreenLayout header={{ title: 'Issuing country', onBack }} isScrollable={false}>
-                <CountryList onSelect={(country) => completeStep('review', { country })} />
+                <CountryList onSelect={(country) => selectTemplate({ templateId, country })} />
             </ScreenLayout>
         );
     }
 
-    if (step === 'review' && progress && (!draft.templateId || !person)) {
+    if (step === 'review' && progress && (!templateId || !person)) {
         return <ReadingStep {...stepProps} progress={progress} />;
     }
 
-    if (step === 'template' || (step === 'review' && !draft.templateId)) {
-        return (
-            <TemplateStep
-                {...stepProps}
-                onSelect={(choice) => {
-                    chooseDraftTemplate(context, choice);
-                    completeStep('method');
-                }}
-            />
-        );
+    if (step === 'template' || (step === 'review' && !templateId)) {
+        return <TemplateStep {...stepProps} onSelect={selectTemplate} />;
     }
 
     if (step === 'person' || !person) {

@@ -2,12 +2,11 @@ import type { Draft } from '../../domain/draft';
 import { formatCount } from '../../domain/labels';
 import { CUSTOM_TEMPLATE_ID, getTemplate } from '../../templates/lookup';
 
-const MODE_LABELS = { add: 'New', scan: 'New', edit: 'Changes to', renew: 'Renewal of' };
+const STATES = { add: 'Not saved yet', scan: 'Not saved yet', edit: 'Changes not saved', renew: 'Renewal not saved' };
 
-/** `New: Passport, 2 pages` */
+/** `Passport · 2 pages · Not saved yet` */
 export function describeDraft({ mode, title, templateId, pages }: Draft): string {
-    const templateName = templateId && templateId !== CUSTOM_TEMPLATE_ID ? getTemplate(templateId).name : 'Document';
-    const pageText = pages.length > 0 ? `, ${formatCount(pages.length, 'page')}` : '';
+    const name = templateId && templateId !== CUSTOM_TEMPLATE_ID ? getTemplate(templateId).name : 'New document';
 
-    return `${MODE_LABELS[mode]}: ${title || templateName}${pageText}`;
+    return [title || name, ...(pages.length > 0 ? [formatCount(pages.length, 'page')] : []), STATES[mode]].join(' · ');
 }

@@ -7,7 +7,9 @@ export interface PageProgress {
 }
 
 function createProgress(activity: string, index: number, totalCount: number): PageProgress {
-    return { label: `${activity} ${index + 1} of ${totalCount}…`, fraction: (index + 0.5) / totalCount };
+    const position = totalCount > 1 ? ` ${index + 1} of ${totalCount}` : '';
+
+    return { label: `${activity}${position}…`, fraction: (index + 0.5) / totalCount };
 }
 
 /** Null unless a photo is being imported or a page is waiting for recognition. */

@@ -12,6 +12,9 @@ import { useSetting } from '../../store/settings';
 import { useToday } from '../../store/todayStore';
 import { CUSTOM_TEMPLATE_ID, getTemplate } from '../../templates/lookup';
 
+/** What a renewal asks for first. */
+const RENEWAL_ROLES = ['docNumber', 'expiryDate'];
+
 export type ResolvedDraft = ReturnType<typeof useResolvedDraft>;
 
 export function useCombinedScans({ mode, scans, templateId, country }: Draft): CombinedScans {
@@ -43,7 +46,10 @@ export function useResolvedDraft(draft: Draft, scans: CombinedScans, person: Per
     const defaultOffsets = useSetting(defaultOffsetsSetting);
     const templateId = draft.templateId ?? CUSTOM_TEMPLATE_ID;
     const template = getTemplate(templateId);
-    const fields = getDocumentFields(template, draft.customFields);
+    const documentFields = getDocumentFields(template, draft.customFields);
+    const leadingFields =
+        draft.mode === 'renew' ? documentFields.filter(({ role }) => RENEWAL_ROLES.includes(role)) : [];
+    const fields = [...new Set([...leadingFields, ...documentFields])];
     const values: Record<string, string> = {
         ...(isUnnamedSelf(person) ? {} : { holderName: person.name }),
         ...draft.inheritedValues,

@@ -16,6 +16,11 @@ import { useOperationContext } from '../session';
 
 export const PAGE_LIMIT_MESSAGE = `A document can have up to ${MAX_PAGE_COUNT} pages.`;
 
+interface Photo extends ImageFile {
+    /** Of the scanner's frame. Absent for a photo from the library. */
+    frameAspectRatio?: number;
+}
+
 /** Keeps the pages in the order in which their photos arrived. */
 const importMutex = new Mutex();
 
@@ -32,7 +37,7 @@ function completeImportStep(): void {
     );
 }
 
-async function importPhoto(context: OperationContext, documentId: string | undefined, photo: ImageFile) {
+async function importPhoto(context: OperationContext, documentId: string | undefined, photo: Photo) {
     const draft = getDraft();
 
     if (!draft || draft.documentId !== documentId) return;
@@ -41,7 +46,8 @@ async function importPhoto(context: OperationContext, documentId: string | undef
         throw new ExpectedError(`Page count has reached ${MAX_PAGE_COUNT}`, PAGE_LIMIT_MESSAGE);
     }
 
-    const page = createDraftPage(await importPageImage(context, photo), true);
+    const { frameAspectRatio = null } = photo;
+    const page = { ...createDraftPage(await importPageImage(context, photo), true), frameAspectRatio };
 
     if (getDraft()?.documentId !== documentId) return releasePageFiles(context, [page.filePath]);
 
@@ -49,7 +55,7 @@ async function importPhoto(context: OperationContext, documentId: string | undef
 }
 
 /** Appends `photos` to the draft one at a time, and deletes their files. A photo that fails does not stop the others. */
-export async function importPhotos(context: OperationContext, photos: ImageFile[]): Promise<void> {
+export async function importPhotos(context: OperationContext, photos: Photo[]): Promise<void> {
     const documentId = getDraft()?.documentId;
     const failureMessages: string[] = [];
 
@@ -76,7 +82,7 @@ export async function importPhotos(context: OperationContext, photos: ImageFile[
     );
 }
 
-export async function addPhotos(context: OperationContext, photos: ImageFile[]): Promise<void> {
+export async function addPhotos(context: OperationContext, photos: Photo[]): Promise<void> {
     await importPhotos(context, photos);
     startRecognition(context);
 }

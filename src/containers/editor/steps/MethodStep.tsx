@@ -14,13 +14,13 @@ export function MethodStep({ onSelect, ...stepProps }: StepProps & { onSelect(st
         {
             icon: CameraIcon,
             title: 'Camera',
-            subtitle: 'Scan it and the details fill in',
+            subtitle: 'Scan to fill in the details',
             onPress: () => onSelect('camera'),
         },
         {
             icon: MediaImageIcon,
             title: 'Photo library',
-            subtitle: 'Use photos you already have',
+            subtitle: 'Use photos you have',
             onPress: pickPhotos.mutate,
         },
         {
@@ -32,7 +32,7 @@ export function MethodStep({ onSelect, ...stepProps }: StepProps & { onSelect(st
     ];
 
     return (
-        <StepLayout {...stepProps} stepNumber={3} question="How do you want to add it?">
+        <StepLayout {...stepProps} stepNumber={3} question="How will you add it?">
             {templateId && <TemplateRow choice={{ templateId, country }} hasCountry />}
             {methods.map(({ icon, ...rowProps }) => (
                 <Card key={rowProps.title}>

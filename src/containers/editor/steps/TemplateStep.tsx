@@ -23,7 +23,7 @@ import { listTemplateChoices, searchTemplates, type TemplateChoice } from '../..
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { CountryList } from '../../shared/CountryList';
 
-const MAX_CHIP_COUNT = 3;
+const MAX_CHIP_COUNT = 2;
 
 /** The device's region, then the countries of the saved documents. */
 function useSuggestedCountries(): string[] {
