@@ -4,7 +4,12 @@ import { TEST_WEBDAV_LOGIN } from '../../dev/fakeSyncProviders';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, openTab, pressButton, test } from '../support/fixtures';
 
-const findHeading = (page: Page, name: string) => page.getByRole('heading', { name });
+const SYNC_TIMEOUT_MS = 60_000;
+
+async function captureWithHeading(page: Page, heading: string, name: string) {
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible({ timeout: SYNC_TIMEOUT_MS });
+    await captureScreen(page, name);
+}
 
 async function openSyncSetup(page: Page) {
     await openApp(page, { hasSampleFamily: true });
@@ -33,8 +38,7 @@ async function confirmNewKey(page: Page, beforeConfirming = async () => {}) {
 
 async function captureAfterSync(page: Page, heading: string, name: string) {
     await pressButton(page, 'Sync now');
-    await expect(findHeading(page, heading)).toBeVisible();
-    await captureScreen(page, name);
+    await captureWithHeading(page, heading, name);
 }
 
 test('sync setup', async ({ page }) => {
@@ -42,7 +46,8 @@ test('sync setup', async ({ page }) => {
     await captureScreen(page, 'sync-provider');
     await setCloudMode(page, 'notSignedIn');
     await pressButton(page, 'Continue');
-    await captureScreen(page, 'sync-not-signed-in');
+    await captureWithHeading(page, 'Not signed in', 'sync-not-signed-in');
+    await pressButton(page, 'OK');
     await setCloudMode(page, 'available');
     await page.getByRole('radio', { name: /^WebDAV/ }).click();
     await pressButton(page, 'Continue');
@@ -53,12 +58,13 @@ test('sync setup', async ({ page }) => {
     await page.getByLabel('Username').fill(TEST_WEBDAV_LOGIN.username);
     await page.getByLabel('Password', { exact: true }).fill('mistyped');
     await pressButton(page, 'Connect');
-    await captureScreen(page, 'sync-webdav-refused');
+    await captureWithHeading(page, 'Not signed in', 'sync-webdav-refused');
+    await pressButton(page, 'OK');
     await page.getByLabel('Password', { exact: true }).fill(TEST_WEBDAV_LOGIN.password);
     await pressButton(page, 'Connect');
-    await captureScreen(page, 'recovery-key-create');
+    await captureWithHeading(page, 'Save your recovery key', 'recovery-key-create');
     await confirmNewKey(page, () => captureScreen(page, 'recovery-key-confirm'));
-    await captureScreen(page, 'sync-ready');
+    await captureWithHeading(page, 'Ready to sync', 'sync-ready');
 });
 
 test('sync status', async ({ page }) => {
@@ -72,7 +78,8 @@ test('sync status', async ({ page }) => {
             cloud.objects.size < 9 ? undefined : new Promise((resolve) => (window.resumeSync = resolve));
     });
     await pressButton(page, 'Start syncing');
-    await expect(page.getByText('Sync is on')).toBeHidden({ timeout: 20_000 });
+    await page.waitForFunction(() => window.resumeSync);
+    await expect(page.getByText('Sync is on')).toBeHidden({ timeout: SYNC_TIMEOUT_MS });
     await captureScreen(page, 'sync-progress');
     await setCloudMode(page, 'storageFull');
     await page.evaluate(() => {
@@ -103,13 +110,12 @@ test('sync status', async ({ page }) => {
     await captureScreen(page, 'sync-settings');
     await pressButton(page, /^Sync status/);
     await page.evaluate(() => validayDev.services.billing.setSubscribed(false));
-    await captureScreen(page, 'sync-paused');
+    await captureWithHeading(page, 'Sync is paused', 'sync-paused');
     await page.evaluate(async () => {
         await validayDev.services.syncProviders.cloud.wipe();
         validayDev.services.billing.setSubscribed(true);
     });
-    await expect(findHeading(page, 'Your cloud copy was erased')).toBeVisible();
-    await captureScreen(page, 'sync-generation-changed');
+    await captureWithHeading(page, 'Your cloud copy was erased', 'sync-generation-changed');
     await page.evaluate(() => validayDev.services.syncProviders.cloud.objects.set('store-v1-00-00', new Uint8Array(1)));
     await pressButton(page, 'Sync these documents again');
     await pressButton(page, 'Continue');

@@ -55,6 +55,7 @@ describe('setting up sync', () => {
         await pressSyncSwitch(phone);
         await pressButton('Continue');
         await screen.findByText(/^Sign in to iCloud/);
+        await pressButton('OK');
         await pressButton('Back');
 
         expect(await screen.findByText('Not signed in to your cloud account')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { InfoCircleIcon, KeyIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
@@ -17,10 +17,19 @@ interface EnterKeyContainerProps {
     onBack(): void;
     /** Called only with the key that `expectedKeyId` identifies. The key is not stored. */
     onEntered(key: RecoveryKey): void;
+    /** Further help, below the form. */
+    children?: ReactNode;
 }
 
 /** A whole screen. It needs no open session. */
-export function EnterKeyContainer({ message, expectedKeyId, isBusy, onBack, onEntered }: EnterKeyContainerProps) {
+export function EnterKeyContainer({
+    message,
+    expectedKeyId,
+    isBusy,
+    onBack,
+    onEntered,
+    children,
+}: EnterKeyContainerProps) {
     const [text, setText] = useState('');
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -62,6 +71,7 @@ export function EnterKeyContainer({ message, expectedKeyId, isBusy, onBack, onEn
                 icon={InfoCircleIcon}
                 message="Still have your other phone? The key is in its Settings, under Sync or Backup."
             />
+            {children}
         </ScreenLayout>
     );
 }

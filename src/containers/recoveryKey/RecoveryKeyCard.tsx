@@ -1,12 +1,12 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { CopyIcon } from '../../assets/icons';
+import { CheckIcon, CopyIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { AppText } from '../../components/atoms/AppText';
 import { Card, Divider } from '../../components/atoms/Card';
 import { useServices } from '../../services/useServices';
 import { showError } from '../../store/errorStore';
-import { showSuccess } from '../../store/snackbarStore';
 import { formatRecoveryKey, getKeyGroups, type RecoveryKey } from '../../sync/keys/recoveryKey';
 import { RADII } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -16,11 +16,13 @@ const CLIPBOARD_TIMEOUT_MS = 60_000;
 export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
     const styles = useStyles();
     const { clipboard } = useServices();
+    // A snackbar would be hidden when the card is in a sheet.
+    const [isCopied, setIsCopied] = useState(false);
 
     function copyKey() {
         clipboard
             .copyText(formatRecoveryKey(recoveryKey), CLIPBOARD_TIMEOUT_MS)
-            .then(() => showSuccess('Copied. The clipboard clears in 60 seconds.'), showError);
+            .then(() => setIsCopied(true), showError);
     }
 
     return (
@@ -44,7 +46,12 @@ export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
                 ))}
             </View>
             <Divider />
-            <ActionButton label="Copy key" variant="text" icon={CopyIcon} onPress={copyKey} />
+            <ActionButton
+                label={isCopied ? 'Copied for 60 seconds' : 'Copy key'}
+                variant="text"
+                icon={isCopied ? CheckIcon : CopyIcon}
+                onPress={copyKey}
+            />
         </Card>
     );
 }

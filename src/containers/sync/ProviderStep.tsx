@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { SetupError } from './SetupError';
 import { PROVIDER_LABELS } from './syncLabels';
 import { ShieldCheckIcon } from '../../assets/icons';
 import { SyncIllustration } from '../../assets/illustrations/SyncIllustration';
@@ -19,25 +18,18 @@ import { useServices } from '../../services/useServices';
 interface ProviderStepProps {
     initialProvider?: SyncAccount['provider'];
     isBusy: boolean;
-    error: unknown;
     onBack(): void;
-    onChange(): void;
     onContinue(provider: SyncAccount['provider']): void;
 }
 
-export function ProviderStep({ initialProvider, isBusy, error, onBack, onChange, onContinue }: ProviderStepProps) {
+export function ProviderStep({ initialProvider, isBusy, onBack, onContinue }: ProviderStepProps) {
     const { availableProviders } = useServices().syncProviders;
     const [selectedProvider, setSelectedProvider] = useState(initialProvider ?? availableProviders[0] ?? 'webdav');
 
     return (
         <ScreenLayout
             header={{ title: 'Set up sync', onBack }}
-            footer={
-                <>
-                    {error ? <SetupError error={error} provider={selectedProvider} /> : null}
-                    <ActionButton label="Continue" isBusy={isBusy} onPress={() => onContinue(selectedProvider)} />
-                </>
-            }
+            footer={<ActionButton label="Continue" isBusy={isBusy} onPress={() => onContinue(selectedProvider)} />}
         >
             <StepIntro
                 illustration={<SyncIllustration />}
@@ -56,17 +48,14 @@ export function ProviderStep({ initialProvider, isBusy, error, onBack, onChange,
                             leading={<IconBadge icon={PROVIDER_LABELS[provider].icon} shape="tile" />}
                             trailing={<SelectionMark role="radio" isSelected={provider === selectedProvider} />}
                             isDisabled={isBusy}
-                            onPress={() => {
-                                setSelectedProvider(provider);
-                                onChange();
-                            }}
+                            onPress={() => setSelectedProvider(provider)}
                         />
                     ))}
                 </DividedCard>
             </View>
             <Notice
                 icon={ShieldCheckIcon}
-                message="Everything is encrypted on this phone first. Your cloud can’t read it, and it never passes through us."
+                message="Everything is encrypted on this phone first. Your cloud can’t read it, and neither can we."
             />
         </ScreenLayout>
     );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { SetupError } from './SetupError';
+import { SetupErrorDialog } from './SetupErrorDialog';
 import { PROVIDER_LABELS } from './syncLabels';
 import { KeyIcon, MultiplePagesIcon } from '../../assets/icons';
 import { SyncIllustration } from '../../assets/illustrations/SyncIllustration';
@@ -16,6 +16,7 @@ import { useDocuments } from '../../store/documents';
 import { useCurrentKeyId } from '../../store/recoveryKey';
 import { showSuccess } from '../../store/snackbarStore';
 import { useConnectSync } from '../../store/syncSetup';
+import { useAuthorize } from '../../store/useAuthorize';
 import type { RecoveryKey } from '../../sync/keys/recoveryKey';
 
 interface ReadyStepProps {
@@ -28,12 +29,16 @@ interface ReadyStepProps {
 
 export function ReadyStep({ account, recoveryKey, isJoining, onBack, onConnected }: ReadyStepProps) {
     const connect = useConnectSync();
+    const authorize = useAuthorize();
     const documentCount = useDocuments().length;
     const currentKeyId = useCurrentKeyId();
     const [isKeyReplaced] = useState(currentKeyId !== null && currentKeyId !== recoveryKey.keyId);
     const { name, icon } = PROVIDER_LABELS[account.provider];
 
-    function startSync() {
+    async function startSync() {
+        // Joining a store with a known key exposes every document, as a backup does.
+        if (!(await authorize('Turn on sync'))) return;
+
         connect.mutate(
             { account, key: recoveryKey },
             {
@@ -48,12 +53,7 @@ export function ReadyStep({ account, recoveryKey, isJoining, onBack, onConnected
     return (
         <ScreenLayout
             header={{ title: 'Set up sync', onBack }}
-            footer={
-                <>
-                    {connect.error && <SetupError error={connect.error} provider={account.provider} />}
-                    <ActionButton label="Start syncing" isBusy={connect.isPending} onPress={startSync} />
-                </>
-            }
+            footer={<ActionButton label="Start syncing" isBusy={connect.isPending} onPress={startSync} />}
         >
             <StepIntro
                 illustration={<SyncIllustration />}
@@ -85,6 +85,9 @@ export function ReadyStep({ account, recoveryKey, isJoining, onBack, onConnected
                     }
                 />
             </DividedCard>
+            {connect.error && (
+                <SetupErrorDialog error={connect.error} provider={account.provider} onClose={connect.reset} />
+            )}
         </ScreenLayout>
     );
 }

@@ -43,7 +43,7 @@ function RestoredPeopleNotice() {
             icon={UndoIcon}
             tone="accent"
             title={`${formatList(names)} ${names.length === 1 ? 'is' : 'are'} back in People`}
-            message="They were deleted on one device while another added or changed their details or documents."
+            message="One device deleted them while another made changes for them."
             onDismiss={() => saveRestoredIds.mutate([])}
         />
     );

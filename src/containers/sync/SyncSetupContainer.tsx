@@ -2,7 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 
 import { ProviderStep } from './ProviderStep';
 import { ReadyStep } from './ReadyStep';
+import { SetupErrorDialog } from './SetupErrorDialog';
 import { WebDavStep } from './WebDavStep';
+import { HelpCircleIcon } from '../../assets/icons';
+import { Notice } from '../../components/molecules/Notice';
 import type { SyncAccount } from '../../services/syncStore';
 import { useSyncState } from '../../store/sync';
 import { resetSyncSetup, useInspectAccount, useSyncSetupStore } from '../../store/syncSetup';
@@ -35,18 +38,26 @@ export function SyncSetupContainer({ onBack, onConnected }: { onBack(): void; on
     }
 
     if (!inspection) {
-        const stepProps = { isBusy: inspect.isPending, error: inspect.error };
-
-        return isWebDavChosen ? (
-            <WebDavStep {...stepProps} onBack={goToPreviousStep} onSubmit={inspectAccount} />
-        ) : (
-            <ProviderStep
-                {...stepProps}
-                initialProvider={connection?.provider}
-                onBack={onBack}
-                onChange={inspect.reset}
-                onContinue={chooseProvider}
-            />
+        return (
+            <>
+                {isWebDavChosen ? (
+                    <WebDavStep isBusy={inspect.isPending} onBack={goToPreviousStep} onSubmit={inspectAccount} />
+                ) : (
+                    <ProviderStep
+                        isBusy={inspect.isPending}
+                        initialProvider={connection?.provider}
+                        onBack={onBack}
+                        onContinue={chooseProvider}
+                    />
+                )}
+                {inspect.isError && (
+                    <SetupErrorDialog
+                        error={inspect.error}
+                        provider={inspect.variables.provider}
+                        onClose={inspect.reset}
+                    />
+                )}
+            </>
         );
     }
 
@@ -77,6 +88,11 @@ export function SyncSetupContainer({ onBack, onConnected }: { onBack(): void; on
             expectedKeyId={requiredKeyId}
             onBack={goToPreviousStep}
             onEntered={acceptKey}
-        />
+        >
+            <Notice
+                icon={HelpCircleIcon}
+                message="Lost the key? Nobody can read that data without it. To start afresh, delete Validay’s data in your cloud’s own storage settings."
+            />
+        </EnterKeyContainer>
     );
 }

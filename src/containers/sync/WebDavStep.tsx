@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
-import { SetupError } from './SetupError';
 import { EyeClosedIcon, EyeIcon, ServerIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { IconButton } from '../../components/atoms/IconButton';
@@ -14,12 +13,11 @@ import { parseWebDavAccount, type WebDavInput } from '../../sync/webDavAccount';
 
 interface WebDavStepProps {
     isBusy: boolean;
-    error: unknown;
     onBack(): void;
     onSubmit(account: SyncAccount): void;
 }
 
-export function WebDavStep({ isBusy, error, onBack, onSubmit }: WebDavStepProps) {
+export function WebDavStep({ isBusy, onBack, onSubmit }: WebDavStepProps) {
     const input = useSyncSetupStore((state) => state.webDavInput);
     const [isSubmitted, setIsSubmitted] = useState(false);
     const [isPasswordShown, setIsPasswordShown] = useState(false);
@@ -29,7 +27,9 @@ export function WebDavStep({ isBusy, error, onBack, onSubmit }: WebDavStepProps)
 
     function submitForm() {
         setIsSubmitted(true);
-        if (account) onSubmit(account);
+        if (!account) return;
+        Keyboard.dismiss();
+        onSubmit(account);
     }
 
     function getFieldProps(name: keyof WebDavInput) {
@@ -45,14 +45,13 @@ export function WebDavStep({ isBusy, error, onBack, onSubmit }: WebDavStepProps)
     return (
         <ScreenLayout
             header={{ title: 'Set up sync', onBack }}
-            footer={
-                <>
-                    {error ? <SetupError error={error} provider="webdav" /> : null}
-                    <ActionButton label="Connect" isBusy={isBusy} onPress={submitForm} />
-                </>
-            }
+            footer={<ActionButton label="Connect" isBusy={isBusy} onPress={submitForm} />}
         >
-            <StepIntro icon={ServerIcon} title="Your WebDAV server" message="Your login stays on this phone." />
+            <StepIntro
+                icon={ServerIcon}
+                title="Your WebDAV server"
+                message="Your login is stored only on this phone."
+            />
             <TextField
                 {...getFieldProps('url')}
                 label="Server address"

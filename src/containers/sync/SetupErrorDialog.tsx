@@ -1,11 +1,17 @@
 import { getErrorText } from './syncLabels';
-import { WarningCircleIcon } from '../../assets/icons';
-import { Notice } from '../../components/molecules/Notice';
+import { ActionButton } from '../../components/atoms/ActionButton';
+import { MessageDialog } from '../../components/molecules/MessageDialog';
 import { getUserMessage } from '../../domain/errors';
 import type { SyncAccount } from '../../services/syncStore';
 import { getSyncErrorCode } from '../../sync/syncErrors';
 
-export function SetupError({ error, provider }: { error: unknown; provider: SyncAccount['provider'] }) {
+interface SetupErrorDialogProps {
+    error: unknown;
+    provider: SyncAccount['provider'];
+    onClose(): void;
+}
+
+export function SetupErrorDialog({ error, provider, onClose }: SetupErrorDialogProps) {
     const code = getSyncErrorCode(error);
     const { title, message } = getErrorText(code, provider);
     const isAddressSuspect = provider === 'webdav' && (code === 'offline' || code === 'unavailable');
@@ -16,5 +22,9 @@ export function SetupError({ error, provider }: { error: unknown; provider: Sync
         return code === 'unexpected' ? getUserMessage(error, message) : message;
     }
 
-    return <Notice icon={WarningCircleIcon} tone="danger" title={title} message={getMessage()} />;
+    return (
+        <MessageDialog title={title} message={getMessage()} onDismiss={onClose}>
+            <ActionButton label="OK" onPress={onClose} />
+        </MessageDialog>
+    );
 }
