@@ -104,19 +104,20 @@ export function extractMrzName(name: MrzName, page: PrintedPage, isCleanZone: bo
     const unconfirmedSpellings = unconfirmedWords.flatMap(listSpellings);
     const mayBeFiller = (word: string) =>
         UNLIKELY_SEPARATOR.test(word) ||
-        /^[KLCSE]$/.test(word) ||
-        (givenNames.includes(word) && (endsInPossibleFiller(word) || POSSIBLE_GIVEN_NAME_SEPARATOR.test(word))) ||
-        // A misread separator leaves the whole name in the surname.
-        givenNames.length === 0;
+        (givenNames.indexOf(word) > 0 ? /^[KLCSE]+$/ : /^[KLCSE]$/).test(word) ||
+        (givenNames.includes(word) && (endsInPossibleFiller(word) || POSSIBLE_GIVEN_NAME_SEPARATOR.test(word)));
 
     const getAssessment = (): Assessment => {
-        const hasAllParts = isClean || (surnames.length > 0 && givenNames.length > 0);
+        // A name without both parts may have lost one of them or its separator, unless the page prints it so.
+        const isPrintedAsOnePart = isClean && page.lines.some((line) => line.words.join('') === wordTexts.join(''));
+        const hasAllParts = isPrintedAsOnePart || (surnames.length > 0 && givenNames.length > 0);
 
         if (isComplete && hasAllParts && !words.some(({ isGuessed }) => isGuessed)) return 'sourcesAgree';
         if (isClean && lastWord.end === text.length) return 'possiblyTruncated';
         if (unconfirmedSpellings.some((word) => resemblesPrintedWord(word, page.words))) return 'sourcesDisagree';
 
-        const isReliable = isClean && isCleanZone && (text === name.text || unconfirmedWords.length === 0);
+        const isReliable =
+            isClean && isCleanZone && givenNames.length > 0 && (text === name.text || unconfirmedWords.length === 0);
 
         return isReliable && !unconfirmedWords.some(mayBeFiller) ? 'cleanMrz' : 'unconfirmed';
     };

@@ -118,9 +118,8 @@ function assessField(field: string, readings: string[], printedFields: string[],
     if (!isSameField(field, reading)) return isValidField(reading) ? 'unconfirmed' : 'checkDigitFailed';
     if (isPrintedDifferently(value, printedNumbers)) return 'sourcesDisagree';
 
-    const isDictated = fitsPattern(field, context) && !fitsPattern(reading, context);
-
-    return isClean && (value === getValue(reading) || isDictated) ? 'cleanMrz' : 'unconfirmed';
+    // Reading O as 0 changes the check digit, and could therefore hide an altered digit.
+    return isClean && value === getValue(reading) ? 'cleanMrz' : 'unconfirmed';
 }
 
 /** Repairs the number from its check digit, the pattern and the printed text. A digit never becomes another digit. */

@@ -25,14 +25,19 @@ export function findPrintedName(nameWords: string[], { lines }: { lines: Analyze
     const completeWords = new Set<string>();
     const initials = new Set(nameWords.map((word) => word.charAt(0)));
 
-    for (const { words } of lines) {
+    for (const { words, text } of lines) {
         const matches = words.map((word) =>
             initials.has(word.charAt(0)) ? splitIntoNameWords(word, nameWords) : null
         );
         // A single letter is noise, unless it is an initial that the MRZ reading took for a filler.
         const hasOtherWord = words.some((word, index) => !matches[index] && /..|[KLCSE]/.test(word));
 
-        for (const word of matches.flatMap((match) => match ?? [])) {
+        const matchedWords = matches.flatMap((match) => match ?? []);
+
+        // A letter or two alone may be noise or part of a number.
+        if (matchedWords.join('').length < (/\d{2}/.test(text) ? 4 : 2)) continue;
+
+        for (const word of matchedWords) {
             confirmedWords.add(word);
             if (!hasOtherWord) completeWords.add(word);
         }

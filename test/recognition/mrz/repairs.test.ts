@@ -49,8 +49,11 @@ describe('check digits', () => {
 describe('numbers', () => {
     const britishRows = createMrz('TD3', { state: 'GBR', number: '530061728' });
 
-    test('reads O as 0 where the pattern requires a digit', () => {
-        expect(readPage(misread(britishRows, '5300', '53O0')).docNumber).toBe('530061728');
+    test('reads O as 0, and flags only the number while nothing confirms it', () => {
+        expect(readPage(misread(britishRows, '5300', '53O0'))).toMatchObject({
+            docNumber: '530061728 (unconfirmed)',
+            expiryDate: '2031-03-09',
+        });
     });
 
     test('repairs a letter with the same check digit from the pattern, and flags it', () => {
@@ -121,6 +124,14 @@ describe('names', () => {
 
     test('flags a name among misread fillers without a printed name', () => {
         expect(readName('BEISPIEL<<LENA<<<K<<KK')).toBe('Lena Beispiel (unconfirmed)');
+    });
+
+    test('flags a further given name that consists of filler lookalikes', () => {
+        expect(readName('BEISPIEL<<LENA<KE')).toBe('Lena Ke Beispiel (unconfirmed)');
+    });
+
+    test('does not take a letter of the printed number for an initial', () => {
+        expect(readName('BEISPIEL<<LENA<C', ['BEISPIEL', 'LENA', 'C1234567'])).toBe('Lena C Beispiel (unconfirmed)');
     });
 
     test('flags a name that the page spells differently', () => {
