@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../calendarDate';
-import { formatDate } from '../dateFormat';
+import { formatDate, formatDateInput } from '../dateFormat';
 import { MASK_CHARACTER, maskDocumentNumber } from '../documentNumber';
 import { type ExportField, listIdentifiers, listPhrases, MIN_PHRASE_LENGTH } from './exportFields';
 import { type HiddenText, maskText } from './textMasking';
@@ -34,6 +34,10 @@ export interface PdfContent {
     fileName: string;
 }
 
+function listSpellings({ kind, value, text }: ExportField): string[] {
+    return kind === 'date' ? [text, value, formatDateInput(value, 'DMY'), formatDateInput(value, 'MDY')] : [text];
+}
+
 /** A value that an included field also has is not hidden: the user chose to show it. */
 function getHiddenText(includedFields: ExportField[], omittedFields: ExportField[], isMasked: boolean) {
     const hiddenFields = omittedFields.filter(({ value }) => !includedFields.some((field) => field.value === value));
@@ -41,9 +45,7 @@ function getHiddenText(includedFields: ExportField[], omittedFields: ExportField
     return {
         maskedIdentifiers: isMasked ? listIdentifiers([...includedFields, ...omittedFields]) : [],
         omittedIdentifiers: listIdentifiers(hiddenFields),
-        omittedPhrases: hiddenFields
-            .flatMap(({ value, text }) => [value, text])
-            .filter(({ length }) => length >= MIN_PHRASE_LENGTH),
+        omittedPhrases: hiddenFields.flatMap(listSpellings).filter(({ length }) => length >= MIN_PHRASE_LENGTH),
     } satisfies HiddenText;
 }
 

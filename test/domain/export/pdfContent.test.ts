@@ -66,6 +66,12 @@ describe('createPdfContent', () => {
         expect(JSON.stringify(content)).not.toMatch(/mia|rivera/i);
     });
 
+    it('removes an omitted date that a note spells in digits', () => {
+        const content = createContent({ values: { note: 'Born 12.04.2016' }, omittedFieldKeys: ['birthDate'] });
+
+        expect(getFieldText(content, 'note')).toBe('Born ••.••.••••');
+    });
+
     it('keeps an included field that equals an omitted one', () => {
         const values = { placeOfBirth: 'Leeds', issuingAuthority: 'Leeds' };
 
