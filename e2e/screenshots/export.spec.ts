@@ -1,9 +1,11 @@
 import { captureScreen } from '../support/captureScreen';
-import { confirmPages, dragOnPage, openSampleExport, stubRecognition } from '../support/exportFlow';
+import { confirmPages, dragOnPage, stubRecognition } from '../support/exportFlow';
 import { expect, openApp, openTab, pressButton, test } from '../support/fixtures';
 
 test('export and share log', async ({ page }) => {
-    await openSampleExport(page);
+    await openApp(page, { hasSampleFamily: true });
+    await pressButton(page, 'Mia Rivera’s passport, 20 days');
+    await pressButton(page, 'Export PDF');
     await pressButton(page, 'Check 3 pages');
     await captureScreen(page, 'export-review-scanning');
     await expect(page.getByText(/areas covered for you/)).toBeVisible();

@@ -1,13 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openApp, pressButton } from './fixtures';
-
-/** Opens the export of the sample passport, which has 3 pages and the number 533401372. */
-export async function openSampleExport(page: Page) {
-    await openApp(page, { hasSampleFamily: true });
-    await pressButton(page, 'Mia Rivera’s passport, 20 days');
-    await pressButton(page, 'Export PDF');
-}
+import { pressButton } from './fixtures';
 
 /** Replaces the OCR engine, which takes seconds for each page, with a fixed result. */
 export function stubRecognition(page: Page, lines: unknown[]) {

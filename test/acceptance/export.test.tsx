@@ -1,12 +1,14 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createSpecimenLines, PASSPORT_SPECIMEN } from '../../dev/specimen';
 import { formatTime } from '../../src/domain/dateFormat';
 import { writeSetting } from '../../src/storage/repositories/settingRepository';
 import { lockEnabledSetting } from '../../src/storage/settings/lockSettings';
+import { fillFields, saveForm, startDocument } from '../support/editorActions';
 import { openTab, pressButton, pressControl, renderApp, simulateAbsence } from '../support/renderApp';
 import { addDocument, storeTestPage } from '../support/testRecords';
-import { createTestContext } from '../support/testServices';
+import { createTestContext, createTestServices } from '../support/testServices';
 
 const SHARED_MESSAGE = 'Shared, and recorded in your share log';
 
@@ -157,5 +159,30 @@ describe('calendar export', () => {
         await pressButton(/^Share log/);
 
         expect(await screen.findByText('Calendar file')).toBeOnTheScreen();
+    });
+});
+
+describe('offline', () => {
+    afterEach(() => onlineManager.setOnline(true));
+
+    it('check 12: adds, edits and exports a document without an error', async () => {
+        const services = createTestServices();
+
+        onlineManager.setOnline(false);
+        services.networkStatus.setOnline(false);
+        await renderApp(services);
+        await startDocument();
+        await pressButton(/^Manual/);
+        await fillFields({ 'Passport number': '533401372', Name: 'Mia Rivera', 'Expiry date': '9 Mar 2031' });
+        await saveForm();
+        await pressButton('Edit');
+        await fillFields({ 'Passport number': '548812907' });
+        await saveForm();
+        await pressButton('Export PDF');
+        await pressButton('Share PDF');
+        await screen.findByText(SHARED_MESSAGE);
+
+        expect(new TextDecoder().decode(services.sharing.sharedFiles[0].bytes)).toContain('•••••2907');
+        expect(screen.queryByText(/^Couldn’t|went wrong|didn’t work/)).toBeNull();
     });
 });
