@@ -96,7 +96,7 @@ test('a read-only document', async ({ page }) => {
     await pressButton(page, /^Manual/);
     await saveDocumentForm(page);
     await page.evaluate(() => validayDev.services.billing.setSubscribed(false));
-    await page.getByRole('button', { name: 'Upgrade to edit', exact: true }).waitFor();
+    await page.getByRole('button', { name: 'Upgrade to make changes', exact: true }).waitFor();
     await captureScreen(page, 'detail-read-only');
     await pressButton(page, 'Back');
     await page.getByRole('searchbox').fill('angeles');

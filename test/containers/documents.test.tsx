@@ -186,7 +186,7 @@ describe('Document detail', () => {
         await setPro(context, false);
         await openPassport();
 
-        expect(screen.getByRole('button', { name: 'Upgrade to edit' })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Upgrade to make changes' })).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Edit' })).toBeDisabled();
         expect(screen.getByRole('button', { name: 'Start renewal' })).toBeDisabled();
         expect(screen.getByRole('button', { name: 'Export PDF' })).toBeEnabled();

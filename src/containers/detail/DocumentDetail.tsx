@@ -7,7 +7,7 @@ import { RenewalHistory } from './RenewalHistory';
 import { RoundActions } from './RoundActions';
 import { StatusCard } from './StatusCard';
 import { type DocumentActionCallbacks, useDocumentActions } from './useDocumentActions';
-import { AirplaneIcon, InfoCircleIcon, LockIcon, MoreHorizIcon, WarningTriangleIcon } from '../../assets/icons';
+import { AirplaneIcon, InfoCircleIcon, MoreHorizIcon, WarningTriangleIcon } from '../../assets/icons';
 import { ConfirmDialog } from '../../components/molecules/MessageDialog';
 import { Notice } from '../../components/molecules/Notice';
 import { OptionSheet } from '../../components/molecules/OptionSheet';
@@ -17,12 +17,12 @@ import { listFieldEntries } from '../../domain/fieldEntries';
 import { formatOwnedTitle } from '../../domain/labels';
 import type { IdentityDocument, Person } from '../../domain/records';
 import { listRenewalHistory } from '../../domain/renewalHistory';
-import { FREE_PERSON_LIMIT } from '../../domain/tierLimits';
 import { useDeleteDocument, useDocuments } from '../../store/documents';
 import { usePages } from '../../store/pages';
 import { useReadOnlyPersonIds } from '../../store/people';
 import { useToday } from '../../store/todayStore';
 import { getTemplate } from '../../templates/lookup';
+import { ReadOnlyNotice } from '../shared/ReadOnlyNotice';
 
 export interface DocumentDetailCallbacks extends DocumentActionCallbacks {
     onBack(): void;
@@ -70,15 +70,7 @@ export function DocumentDetail({ document, person, ...callbacks }: DocumentDetai
 
     return (
         <ScreenLayout header={header}>
-            {isReadOnly && (
-                <Notice
-                    icon={LockIcon}
-                    tone="accent"
-                    title="Read-only"
-                    message={`The free plan covers ${FREE_PERSON_LIMIT} people. You can still view, export and delete this document, and its reminders keep running.`}
-                    actions={[{ label: 'Upgrade to edit', onPress: callbacks.onUpgrade }]}
-                />
-            )}
+            {isReadOnly && <ReadOnlyNotice onUpgrade={callbacks.onUpgrade} />}
             {pagesQuery.isError && (
                 <Notice
                     icon={WarningTriangleIcon}
