@@ -240,6 +240,24 @@ describe('pages', () => {
         expect([await phone.pageStore.listFilePaths(), listObjectIds(cloud, 'image')]).toEqual([[], []]);
     });
 
+    it('keeps a page that arrives before the edit that revives its document', async () => {
+        const { cloud, phone, tablet } = await createPairWithPassport();
+
+        await deleteDocument(tablet, 'passport');
+        await savePassport(phone, MINUTE_MS, { pages: [await storeTestPage(phone)] });
+        await syncInOrder(phone);
+
+        const [documentObjectId] = listObjectIds(cloud, 'record');
+        const bytes = cloud.objects.get(documentObjectId);
+
+        cloud.objects.delete(documentObjectId);
+        await syncInOrder(tablet);
+        await cloud.put({ id: documentObjectId, bytes });
+        await syncInOrder(tablet, phone);
+
+        expect([await readPages(phone), await readPages(tablet)]).toMatchObject([[{ order: 0 }], [{ order: 0 }]]);
+    });
+
     it('does not write back a page that was deleted while the form was open', async () => {
         const { phone, tablet } = await createPairWithPassport();
         const page = await storeTestPage(phone);

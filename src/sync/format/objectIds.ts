@@ -33,8 +33,6 @@ export function listHeaders(objectIds: string[]): StoreHeader[] {
     return headers.sort((first, second) => countObjects(second) - countObjects(first));
 }
 
-export type ObjectIds = ReturnType<typeof createObjectIds>;
-
 /** Ids are keyed hashes, so the provider cannot tell a record's kind, id, time or device from them. */
 export function createObjectIds(key: RecoveryKey, syncGenerationId: string) {
     const namingKey = deriveKey(key, 'sync-names');
