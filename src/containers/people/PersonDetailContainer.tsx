@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DeletePersonButton } from './DeletePersonButton';
 import { PersonDocuments } from './PersonDocuments';
 import { formatPersonSummary } from './personLabels';
-import { EditPencilIcon, LockIcon, PlusIcon, UserIcon } from '../../assets/icons';
+import { EditPencilIcon, PlusIcon, UserIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { AppText } from '../../components/atoms/AppText';
 import { Avatar } from '../../components/atoms/Avatar';
@@ -11,9 +11,9 @@ import { EmptyState } from '../../components/molecules/EmptyState';
 import { Notice } from '../../components/molecules/Notice';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { isUnnamedSelf } from '../../domain/people';
-import { FREE_PERSON_LIMIT } from '../../domain/tierLimits';
 import { useDocuments } from '../../store/documents';
 import { usePerson, useReadOnlyPersonIds } from '../../store/people';
+import { ReadOnlyNotice } from '../shared/ReadOnlyNotice';
 
 interface PersonDetailContainerProps {
     personId: string;
@@ -64,15 +64,7 @@ export function PersonDetailContainer(props: PersonDetailContainerProps) {
                     actions={[{ label: 'Add my name', onPress: onEdit }]}
                 />
             )}
-            {isReadOnly && (
-                <Notice
-                    icon={LockIcon}
-                    tone="warning"
-                    title="Read-only on the free plan"
-                    message={`The free plan covers ${FREE_PERSON_LIMIT} people. You can still view, export and delete these documents, and their reminders keep working.`}
-                    actions={[{ label: 'Upgrade to make changes', onPress: props.onUpgrade }]}
-                />
-            )}
+            {isReadOnly && <ReadOnlyNotice onUpgrade={props.onUpgrade} />}
             <PersonDocuments documents={currentDocuments} onOpenDocument={props.onOpenDocument} />
             {!person.isSelf && <DeletePersonButton person={person} documents={documents} onDeleted={onBack} />}
         </ScreenLayout>

@@ -3,19 +3,13 @@ import { Card, DividedCard } from '../../components/atoms/Card';
 import { IconBadge } from '../../components/atoms/IconBadge';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
+import { compareExpiryDates } from '../../domain/documentSearch';
 import type { IdentityDocument } from '../../domain/records';
 import { DocumentRow } from '../documents/DocumentRow';
-
-/** Sorts after every `CalendarDate`. */
-const NO_EXPIRY_SORT_KEY = '9999-99-99';
 
 interface PersonDocumentsProps {
     documents: IdentityDocument[];
     onOpenDocument(documentId: string): void;
-}
-
-function compareExpiryDates(left: IdentityDocument, right: IdentityDocument): number {
-    return (left.expiryDate ?? NO_EXPIRY_SORT_KEY).localeCompare(right.expiryDate ?? NO_EXPIRY_SORT_KEY);
 }
 
 export function PersonDocuments({ documents, onOpenDocument }: PersonDocumentsProps) {
