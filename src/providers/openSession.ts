@@ -3,15 +3,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { OperationContext } from '../operations/context';
 import type { Services } from '../services/services';
 import { openStorage } from '../storage/openStorage';
-import { entitlementSetting } from '../storage/settings/entitlementSetting';
-import { lockEnabledSetting, lockOfferAnsweredSetting } from '../storage/settings/lockSettings';
-import { defaultOffsetsSetting } from '../storage/settings/reminderSettings';
 import { createDocumentsQuery } from '../store/documents';
 import { showError } from '../store/errorStore';
 import { createPeopleQuery } from '../store/people';
 import { createQueryClient } from '../store/queryClient';
 import { resetSessionStores } from '../store/sessionStore';
-import { createSettingQuery } from '../store/settings';
+import { createSettingsQuery } from '../store/settings';
 import { updateToday } from '../store/todayStore';
 
 export interface OpenSession {
@@ -36,10 +33,7 @@ export async function openSession(services: Services): Promise<OpenSession> {
         await Promise.all([
             queryClient.fetchQuery(createPeopleQuery(context)),
             queryClient.fetchQuery(createDocumentsQuery(context)),
-            queryClient.fetchQuery(createSettingQuery(context, lockEnabledSetting)),
-            queryClient.fetchQuery(createSettingQuery(context, lockOfferAnsweredSetting)),
-            queryClient.fetchQuery(createSettingQuery(context, entitlementSetting)),
-            queryClient.fetchQuery(createSettingQuery(context, defaultOffsetsSetting)),
+            queryClient.fetchQuery(createSettingsQuery(context)),
         ]);
     } catch (error) {
         await closeSession(context);

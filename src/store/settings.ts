@@ -1,18 +1,32 @@
-import { useSuspenseQuery } from '@tanstack/react-query';
+import { type QueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
 import { useOperationContext } from './session';
-import { createStoredQuery } from './storedQuery';
+import { createStoredQuery, STORED_QUERY_KEY } from './storedQuery';
 import { useOperation } from './useOperation';
 import type { OperationContext } from '../operations/context';
-import { readSetting, type Setting, writeSetting } from '../storage/repositories/settingRepository';
+import {
+    getSettingValue,
+    readStoredSettings,
+    type Setting,
+    writeSetting,
+} from '../storage/repositories/settingRepository';
 
-export function createSettingQuery<Value>(context: OperationContext, setting: Setting<Value>) {
-    return createStoredQuery(context, ['setting', setting.key], (manager) => readSetting(manager, setting));
+const SETTINGS_KEY = 'settings';
+
+export function createSettingsQuery(context: OperationContext) {
+    return createStoredQuery(context, [SETTINGS_KEY], readStoredSettings);
 }
 
-/** Suspends on first use, unless `setting` is preloaded at launch. */
+/** For a write that changed only a setting and did not go through `useOperation`. */
+export function refreshSettings(queryClient: QueryClient): Promise<void> {
+    return queryClient.invalidateQueries({ queryKey: [STORED_QUERY_KEY, SETTINGS_KEY], refetchType: 'all' });
+}
+
 export function useSetting<Value>(setting: Setting<Value>): Value {
-    return useSuspenseQuery(createSettingQuery(useOperationContext(), setting)).data;
+    return useSuspenseQuery({
+        ...createSettingsQuery(useOperationContext()),
+        select: (storedSettings) => getSettingValue(storedSettings, setting),
+    }).data;
 }
 
 export function useSaveSetting<Value>(setting: Setting<Value>) {

@@ -2,7 +2,7 @@ import { type QueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
 import { useOperationContext } from './session';
 import { createSessionStore } from './sessionStore';
-import { createSettingQuery, useSetting } from './settings';
+import { refreshSettings, useSetting } from './settings';
 import { createStoredQuery, refreshStoredQueries } from './storedQuery';
 import { useOperation } from './useOperation';
 import type { OperationContext } from '../operations/context';
@@ -36,9 +36,7 @@ export function startSyncScheduler(context: OperationContext, queryClient: Query
                 await refreshStoredQueries(queryClient);
                 await reconcileReminders(context).catch(context.reportError);
             } else {
-                const { queryKey } = createSettingQuery(context, syncStateSetting);
-
-                await queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+                await refreshSettings(queryClient);
             }
 
             useSyncStore.setState({ isRunning: false, progress: null });

@@ -2,9 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { refreshEntitlement, saveEntitlement } from '../../operations/updateEntitlement';
-import { entitlementSetting } from '../../storage/settings/entitlementSetting';
 import { useOperationContext } from '../../store/session';
-import { createSettingQuery } from '../../store/settings';
+import { refreshSettings } from '../../store/settings';
 import { useForegroundListener } from '../../store/useForegroundListener';
 
 export function useEntitlementLifecycle(): void {
@@ -12,9 +11,7 @@ export function useEntitlementLifecycle(): void {
     const queryClient = useQueryClient();
     const publishUpdate = useCallback(
         (update: Promise<void>) => {
-            const { queryKey } = createSettingQuery(context, entitlementSetting);
-
-            update.then(() => queryClient.invalidateQueries({ queryKey, refetchType: 'all' }), context.reportError);
+            update.then(() => refreshSettings(queryClient), context.reportError);
         },
         [context, queryClient]
     );

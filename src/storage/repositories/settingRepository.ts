@@ -24,3 +24,17 @@ export async function writeSetting<Value>(
 ): Promise<void> {
     await manager.upsert(settingEntity, { key, json: JSON.stringify(value) }, ['key']);
 }
+
+/** Returns every stored value by its key. */
+export async function readStoredSettings(manager: EntityManager): Promise<Record<string, unknown>> {
+    const rows = await manager.find(settingEntity);
+
+    return Object.fromEntries(rows.map(({ key, json }) => [key, JSON.parse(json)]));
+}
+
+export function getSettingValue<Value>(
+    storedSettings: Record<string, unknown>,
+    { key, defaultValue }: Setting<Value>
+): Value {
+    return key in storedSettings ? (storedSettings[key] as Value) : defaultValue;
+}
