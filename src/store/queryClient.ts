@@ -5,7 +5,8 @@ export function createQueryClient(): QueryClient {
     return new QueryClient({
         defaultOptions: {
             queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: Infinity },
-            mutations: { networkMode: 'always', gcTime: 0 },
+            // `gcTime` is also the polling interval for a pending mutation whose screen has closed, so it must not be 0.
+            mutations: { networkMode: 'always', gcTime: 1000 },
         },
     });
 }
