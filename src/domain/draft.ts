@@ -20,6 +20,8 @@ export interface DraftPage extends PageContent {
 export interface PageScan {
     pageId: string;
     lines: OcrLine[];
+    /** True if the user has rotated the page since: the text is still valid, but its frames are not. */
+    isBeforeRotation?: boolean;
 }
 
 /**
@@ -147,6 +149,16 @@ export function removeCustomField(draft: Draft, key: string): Draft {
 
 export function replaceDraftPage(draft: Draft, pageId: string, newPage: DraftPage): Draft {
     return { ...draft, pages: draft.pages.map((page) => (page.id === pageId ? newPage : page)) };
+}
+
+/** Keeps the page's scans, because the new orientation may read worse. */
+export function replaceRotatedPage(draft: Draft, pageId: string, rotatedPage: DraftPage): Draft {
+    return {
+        ...replaceDraftPage(draft, pageId, { ...rotatedPage, isOrientationFixed: true }),
+        scans: draft.scans.map((scan) =>
+            scan.pageId === pageId ? { ...scan, pageId: rotatedPage.id, isBeforeRotation: true } : scan
+        ),
+    };
 }
 
 export function moveDraftPage(draft: Draft, pageId: string, toIndex: number): Draft {

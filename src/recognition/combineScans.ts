@@ -12,7 +12,8 @@ type DetectedDocument = NonNullable<Extraction['detectedDocument']>;
 type ScanSource = Pick<Draft, 'mode' | 'scans' | 'templateId' | 'country'>;
 
 export interface ScannedField extends ExtractedField {
-    pageId: string;
+    /** The page that `frame` refers to; null if it has been rotated since. */
+    pageId: string | null;
 }
 
 export interface CombinedScans {
@@ -51,8 +52,8 @@ function selectField(key: string, earlier: ScannedField | undefined, later: Scan
  * contradicts it. A page of another document fills nothing once a page or the stored record identifies this one.
  */
 export function combineScans(source: ScanSource, referenceDate: CalendarDate): CombinedScans {
-    const extractions = source.scans.map(({ pageId, lines }) => ({
-        pageId,
+    const extractions = source.scans.map(({ pageId, lines, isBeforeRotation }) => ({
+        pageId: isBeforeRotation ? null : pageId,
         ...extractFields({ lines, templateId: source.templateId, referenceDate }),
     }));
     const detectedDocuments = extractions.flatMap(({ detectedDocument }) => detectedDocument ?? []);

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import { startRecognition } from './draftRecognition';
 import { editDraft, getDraft, updateDraft, useDraftStore } from './draftStore';
-import { createDraftPage, type Draft, type DraftPage, replaceDraftPage } from '../../domain/draft';
+import { createDraftPage, type Draft, type DraftPage, replaceRotatedPage } from '../../domain/draft';
 import { ExpectedError, getUserMessage } from '../../domain/errors';
 import type { ImageFile } from '../../domain/image';
 import { formatCount } from '../../domain/labels';
@@ -111,11 +111,11 @@ export function usePickPhotos() {
 
 /** The image of a page id never changes, so the rotated image replaces the page under a new id. */
 async function rotatePage(context: OperationContext, page: DraftPage): Promise<void> {
-    const rotatedPage = { ...createDraftPage(await storeRotatedPage(context, page), true), isOrientationFixed: true };
+    const rotatedPage = createDraftPage(await storeRotatedPage(context, page), true);
 
     if (!getDraft()?.pages.some(({ id }) => id === page.id)) return releasePageFiles(context, [rotatedPage.filePath]);
 
-    editDraft((draft) => replaceDraftPage(draft, page.id, rotatedPage));
+    editDraft((draft) => replaceRotatedPage(draft, page.id, rotatedPage));
     startRecognition(context);
 }
 

@@ -34,10 +34,15 @@ function applyRecognition(draft: Draft, oldPage: DraftPage, { page, lines, extra
     });
     // A page with a document number supersedes the removed pages, which may have shown another document.
     const keptScans = draft.scans.filter(
-        ({ pageId }) =>
-            pageId !== oldPage.id && (!extraction.fields.docNumber || draft.pages.some(({ id }) => id === pageId))
+        ({ pageId }) => !extraction.fields.docNumber || draft.pages.some(({ id }) => id === pageId)
     );
-    const scannedDraft = { ...newDraft, scans: [...keptScans, { pageId: page.id, lines }] };
+    // The earlier scan wins a tie, so the scans whose frames are outdated come last.
+    const scans = [
+        ...keptScans.filter(({ pageId, isBeforeRotation }) => !isBeforeRotation && pageId !== oldPage.id),
+        { pageId: page.id, lines },
+        ...keptScans.filter(({ isBeforeRotation }) => isBeforeRotation),
+    ];
+    const scannedDraft = { ...newDraft, scans };
 
     return !draft.templateId && extraction.detectedDocument
         ? applyTemplate(scannedDraft, extraction.detectedDocument)

@@ -271,6 +271,25 @@ describe('scanning', () => {
         expect(getFieldValue('Name')).toBe('Mia Sofia Rivera');
     });
 
+    it('saves a rotated page under a new id, and keeps what was read from it', async () => {
+        await importPassport();
+
+        const [originalPath] = await context.pageStore.listFilePaths();
+
+        await fireEventAsync(screen.getByRole('button', { name: 'Page 1' }), 'accessibilityAction', {
+            nativeEvent: { actionName: 'activate' },
+        });
+        await pressButton('Rotate');
+        await waitFor(async () => expect(await context.pageStore.listFilePaths()).not.toContain(originalPath));
+
+        const { id, docNumber } = await saveAndRead();
+
+        expect(docNumber).toBe('533401372');
+        expect(await context.database.read((manager) => listPages(manager, id))).toMatchObject([
+            { width: 880, height: 1250 },
+        ]);
+    });
+
     it('forgets what a retaken photo showed', async () => {
         await renderApp(context.services);
         await pressButton('Scan a document');

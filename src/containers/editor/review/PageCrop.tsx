@@ -16,7 +16,7 @@ function formatPercent(length: number, totalLength: number): `${number}%` {
 /** Shows the surroundings of `frame` by clipping the decrypted page, so no cropped copy is written to disk. */
 export function PageCrop({ page, frame, label }: { page: PageContent; frame: Frame; label: string }) {
     const styles = useStyles();
-    const margin = Math.max(frame.height * 0.5, 8);
+    const margin = Math.max(frame.height * 0.5, frame.width * 0.025, 8);
     const height = frame.height + 2 * margin;
     const width = Math.min(Math.max(frame.width + 2 * margin, height * MIN_ASPECT_RATIO), page.width);
     const left = Math.min(Math.max(frame.left + (frame.width - width) / 2, 0), page.width - width);
