@@ -218,7 +218,7 @@ describe('the person step', () => {
         await renderApp(context.services);
         await pressButton('Add document');
 
-        expect(await screen.findByRole('button', { name: /Mia.*Read-only on the free plan/ })).toBeOnTheScreen();
+        expect(await screen.findByRole('button', { name: 'Read-only on the free plan' })).toHaveTextContent(/Mia/);
         expect(screen.getByText('The free plan covers 3 people')).toBeOnTheScreen();
     });
 });
