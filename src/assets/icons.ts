@@ -17,8 +17,6 @@ export { default as CloudCheckIcon } from '../../node_modules/iconoir-react-nati
 export { default as CloudSyncIcon } from '../../node_modules/iconoir-react-native/dist/regular/CloudSync.js';
 export { default as CloudXmarkIcon } from '../../node_modules/iconoir-react-native/dist/regular/CloudXmark.js';
 export { default as CopyIcon } from '../../node_modules/iconoir-react-native/dist/regular/Copy.js';
-export { default as CreditCardIcon } from '../../node_modules/iconoir-react-native/dist/regular/CreditCard.js';
-export { default as CrownIcon } from '../../node_modules/iconoir-react-native/dist/regular/Crown.js';
 export { default as DatabaseBackupIcon } from '../../node_modules/iconoir-react-native/dist/regular/DatabaseBackup.js';
 export { default as DatabaseRestoreIcon } from '../../node_modules/iconoir-react-native/dist/regular/DatabaseRestore.js';
 export { default as DownloadIcon } from '../../node_modules/iconoir-react-native/dist/regular/Download.js';
@@ -42,7 +40,6 @@ export { default as JournalPageIcon } from '../../node_modules/iconoir-react-nat
 export { default as KeyIcon } from '../../node_modules/iconoir-react-native/dist/regular/Key.js';
 export { default as ListIcon } from '../../node_modules/iconoir-react-native/dist/regular/List.js';
 export { default as LockIcon } from '../../node_modules/iconoir-react-native/dist/regular/Lock.js';
-export { default as MapPinIcon } from '../../node_modules/iconoir-react-native/dist/regular/MapPin.js';
 export { default as MediaImageIcon } from '../../node_modules/iconoir-react-native/dist/regular/MediaImage.js';
 export { default as MoreHorizIcon } from '../../node_modules/iconoir-react-native/dist/regular/MoreHoriz.js';
 export { default as MultiplePagesIcon } from '../../node_modules/iconoir-react-native/dist/regular/MultiplePages.js';

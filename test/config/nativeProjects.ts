@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 
 import { XML } from 'expo/config-plugins';
 
-export const PROJECT_ROOT = resolve(__dirname, '../..');
+const PROJECT_ROOT = resolve(__dirname, '../..');
 
 /** An element as xml2js represents it: attributes under `$`, and an array of children for each tag. */
 export type XmlElement = { $: Record<string, string> } & { [tag: string]: XmlElement[] | undefined };

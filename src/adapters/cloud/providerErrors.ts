@@ -3,7 +3,7 @@ import { SyncStoreError, type SyncStore } from '../../services/syncStore';
 type ErrorCodes = Partial<Record<string, SyncStoreError['code']>>;
 
 /** Returns the HTTP `status` of a rejected request, or the `code` of a native module's error. */
-export function getProviderCode(error: unknown): string {
+function getProviderCode(error: unknown): string {
     if (!(error instanceof Object)) return 'unknown';
     if ('status' in error) return String(error.status);
 
