@@ -54,9 +54,8 @@ module.exports = defineConfig([
             'import/order': [
                 'error',
                 {
-                    groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+                    groups: ['builtin', 'external', 'parent', 'sibling', 'index'],
                     alphabetize: { order: 'asc', caseInsensitive: true },
-                    'newlines-between': 'always',
                 },
             ],
             'padding-line-between-statements': [

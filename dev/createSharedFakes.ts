@@ -1,3 +1,4 @@
+import type { FileStore } from '../src/services/fileStore';
 import { createFakeAuthenticator } from './fakeAuthenticator';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeClipboard } from './fakeClipboard';
@@ -7,7 +8,6 @@ import { createFakePdfPrinter } from './fakePdfPrinter';
 import { createFakeReminders } from './fakeReminders';
 import { createFakeScreenPrivacy } from './fakeScreenPrivacy';
 import { createFakeSyncProviders } from './fakeSyncProviders';
-import type { FileStore } from '../src/services/fileStore';
 
 /** The stand-ins that the browser preview and the tests have in common. */
 export function createSharedFakes(clock: FakeClock, fileStore: FileStore) {

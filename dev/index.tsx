@@ -2,12 +2,12 @@ import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 
 import { App } from '../src/App';
+import { openStorage } from '../src/storage/openStorage';
+import { listDocuments } from '../src/storage/repositories/documentRepository';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { simulateAbsence } from './browser/simulateAbsence';
 import { DevControls } from './controls/DevControls';
 import { saveSampleFamily } from './sampleFamily';
-import { openStorage } from '../src/storage/openStorage';
-import { listDocuments } from '../src/storage/repositories/documentRepository';
 
 const services = createBrowserServices();
 

@@ -1,4 +1,3 @@
-import { createSpecimenLines, createSpecimenSvg } from './specimen';
 import { addCalendarDays, addCalendarMonths, getLocalDate } from '../src/domain/calendarDate';
 import { INITIAL_SELF } from '../src/domain/people';
 import { DEFAULT_REMINDER_OFFSETS, getInitialReminderOffsets } from '../src/domain/reminderOffsets';
@@ -8,6 +7,7 @@ import { savePerson } from '../src/operations/savePerson';
 import { storePageImage } from '../src/operations/storePageImage';
 import { setDocumentStatus } from '../src/operations/updateDocument';
 import { getTemplate } from '../src/templates/lookup';
+import { createSpecimenLines, createSpecimenSvg } from './specimen';
 
 const ANA = {
     id: INITIAL_SELF.id,

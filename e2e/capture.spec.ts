@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { createSpecimenLines, PASSPORT_SPECIMEN } from '../dev/specimen';
+import { ALTERED_PASSPORT_LINES } from '../test/support/alteredSpecimen';
 import {
     choosePhotos,
     FAKE_CAMERA_OPTIONS,
@@ -11,8 +13,6 @@ import {
     waitForReview,
 } from './support/editor';
 import { expect, openApp, openTab, pressButton, test } from './support/fixtures';
-import { createSpecimenLines, PASSPORT_SPECIMEN } from '../dev/specimen';
-import { ALTERED_PASSPORT_LINES } from '../test/support/alteredSpecimen';
 
 const PASSPORT_LINES = createSpecimenLines(PASSPORT_SPECIMEN);
 

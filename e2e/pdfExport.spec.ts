@@ -2,11 +2,11 @@ import { statSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
+import { createSpecimenLines, createSpecimenSvg, PASSPORT_SPECIMEN, SPECIMEN_SIZE } from '../dev/specimen';
 import { choosePhotos, getField, startPassport, waitForReview } from './support/editor';
 import { confirmPages, dragOnPage, stubRecognition } from './support/exportFlow';
 import { expect, openApp, pressButton, test } from './support/fixtures';
 import { readPdfInfo, readPdfText, recognizePdfImages, shareAndPrintPdf } from './support/pdfFile';
-import { createSpecimenLines, createSpecimenSvg, PASSPORT_SPECIMEN, SPECIMEN_SIZE } from '../dev/specimen';
 
 /** The sample passport's number is 548812907. Any 4 of its first digits, or an MRZ filler, is a leak. */
 const SENSITIVE_TEXT = /5488|4881|8812|<<|GBR/;

@@ -1,9 +1,9 @@
 import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expect, test } from './support/rcloneServer';
 import { createWebdavStore } from '../src/adapters/cloud/webdavStore';
 import { SYNC_STORE_CONTRACT } from '../test/cloud/syncStoreContract';
+import { expect, test } from './support/rcloneServer';
 
 const OBJECT = { id: 'a', bytes: Uint8Array.of(1) };
 

@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expect, test } from './support/rcloneServer';
 import { createWebdavStore } from '../src/adapters/cloud/webdavStore';
 import { deleteDocument } from '../src/operations/deleteDocument';
 import { connectSync } from '../src/sync/connection';
@@ -10,6 +9,7 @@ import { JPEG_SIGNATURE } from '../test/support/fakeImages';
 import { BACKUP_KEY, readContent } from '../test/support/testBackups';
 import { addDocument, addPerson, setPro, storeTestPage } from '../test/support/testRecords';
 import { createTestContext } from '../test/support/testServices';
+import { expect, test } from './support/rcloneServer';
 
 async function connectPhone({ account }) {
     const context = await createTestContext();

@@ -1,5 +1,5 @@
-import { downloadFile } from './downloadFile';
 import { createFakeBackupFiles, type FakeBackupFiles } from '../fakeBackupFiles';
+import { downloadFile } from './downloadFile';
 
 function pickFile(): Promise<File | undefined> {
     const input = document.createElement('input');

@@ -4,6 +4,7 @@ import type { Services } from '../../src/services/services';
 import { createSharedFakes } from '../createSharedFakes';
 import { createFakeClock } from '../fakeClock';
 import { createFakeKeyStore } from '../fakeKeyStore';
+import { browserTextRecognizer } from '../ocr/browserTextRecognizer';
 import { createBrowserAuthenticator } from './browserAuthenticator';
 import { createBrowserBackupFiles } from './browserBackupFiles';
 import { browserFileStore } from './browserFileStore';
@@ -11,7 +12,6 @@ import { browserImageProcessor } from './browserImageProcessor';
 import { browserSharing } from './browserSharing';
 import { browserSqliteDriver } from './browserSqliteDriver';
 import { persistCloud } from './persistCloud';
-import { browserTextRecognizer } from '../ocr/browserTextRecognizer';
 
 export type BrowserServices = ReturnType<typeof createBrowserServices>;
 

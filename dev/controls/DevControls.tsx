@@ -1,9 +1,9 @@
 import { type CSSProperties, useState } from 'react';
 
-import { listModeControls } from './modeControls';
 import { formatCount } from '../../src/domain/labels';
 import type { BrowserServices } from '../browser/createBrowserServices';
 import { simulateAbsence } from '../browser/simulateAbsence';
+import { listModeControls } from './modeControls';
 
 const DAY_MS = 86_400_000;
 const ABSENCES = { '90 seconds': 90_000, '1 day': DAY_MS, '30 days': 30 * DAY_MS };

@@ -3,10 +3,10 @@ import { dirname, resolve } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { findChromium } from './findChromium';
-import { expect, pressButton } from './fixtures';
 import { createSpecimenSvg, SPECIMEN_SIZE } from '../../dev/specimen';
 import type { OcrLine } from '../../src/domain/image';
+import { findChromium } from './findChromium';
+import { expect, pressButton } from './fixtures';
 
 const VIDEO_PATH = resolve('build/e2e/camera.mjpeg');
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { androidSharing } from './androidSharing';
 import type { Services } from '../services/services';
+import { androidSharing } from './androidSharing';
 import { appStoreBilling } from './billing/appStoreBilling';
 import { playBilling } from './billing/playBilling';
 import { deviceSyncProviders } from './cloud/deviceSyncProviders';

@@ -1,9 +1,9 @@
 import { Directory, File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import type { BackupFiles } from '../services/backupFiles';
 import { recoverFrom } from './cloud/providerErrors';
 import { expoFileStore } from './expoFileStore';
-import type { BackupFiles } from '../services/backupFiles';
 
 const PICKER_CANCELLED = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 const ANDROID_STORAGE_URI_PREFIX = 'content://com.android.externalstorage.documents/';

@@ -1,8 +1,8 @@
 import TextRecognition, { TextRecognitionScript } from '@react-native-ml-kit/text-recognition';
 
-import { toPixelFrame } from './pixelFrame';
 import type { OcrScript } from '../domain/image';
 import type { TextRecognizer } from '../services/textRecognizer';
+import { toPixelFrame } from './pixelFrame';
 
 const SCRIPTS: Record<OcrScript, TextRecognitionScript> = {
     latin: TextRecognitionScript.LATIN,

@@ -1,7 +1,7 @@
-import { toPixelFrame } from './pixelFrame';
 import { getVisionTextModule, type VisionLine } from '../../modules/vision-text';
 import type { ImageFile, OcrLine, OcrScript } from '../domain/image';
 import type { TextRecognizer } from '../services/textRecognizer';
+import { toPixelFrame } from './pixelFrame';
 
 /** The first supported language selects the model. Each list has English, which every iOS version supports. */
 const LANGUAGES: Record<OcrScript, string[]> = {

@@ -1,4 +1,5 @@
 const SEPARATORS = /[\s./#\-\u00ad\u200b-\u2015\u2212]/g;
+
 export const VISIBLE_CHARACTER_COUNT = 4;
 export const MASK_CHARACTER = '•';
 

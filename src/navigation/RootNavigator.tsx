@@ -8,6 +8,11 @@ import {
 import { useEffect, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import { DefaultRemindersScreen } from '../screens/DefaultRemindersScreen';
+import { useLockStatus } from '../store/lock';
+import { useTappedReminderStore } from '../store/reminders';
+import { useRestoreRequestStore } from '../store/session';
+import type { StackRoutes } from '../types/navigation';
 import { backupScreens } from './backupScreens';
 import { documentScreens } from './documentScreens';
 import { editorScreens } from './editorScreens';
@@ -17,11 +22,6 @@ import { renderScreenLayout } from './renderScreenLayout';
 import { Stack } from './stack';
 import { syncScreens } from './syncScreens';
 import { TabNavigator } from './TabNavigator';
-import { DefaultRemindersScreen } from '../screens/DefaultRemindersScreen';
-import { useLockStatus } from '../store/lock';
-import { useTappedReminderStore } from '../store/reminders';
-import { useRestoreRequestStore } from '../store/session';
-import type { StackRoutes } from '../types/navigation';
 
 export function RootNavigator() {
     const { dark, colors } = useTheme();

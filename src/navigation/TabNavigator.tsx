@@ -1,6 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { renderScreenLayout } from './renderScreenLayout';
 import { RadarIcon } from '../assets/brandIcons';
 import { GroupIcon, MultiplePagesIcon, SettingsIcon } from '../assets/icons';
 import { SolidDocumentsIcon, SolidPeopleIcon, SolidRadarIcon, SolidSettingsIcon } from '../assets/solidTabIcons';
@@ -10,6 +9,7 @@ import { PeopleScreen } from '../screens/PeopleScreen';
 import { RadarScreen } from '../screens/RadarScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { TabRoutes } from '../types/navigation';
+import { renderScreenLayout } from './renderScreenLayout';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,6 +1,6 @@
-import { Stack } from './stack';
 import { BackupScreen } from '../screens/BackupScreen';
 import { RestoreScreen } from '../screens/RestoreScreen';
+import { Stack } from './stack';
 
 export const backupScreens = (
     <Stack.Group>

@@ -1,9 +1,9 @@
-import { Stack } from './stack';
 import { DocumentDetailScreen } from '../screens/DocumentDetailScreen';
 import { PageViewerScreen } from '../screens/PageViewerScreen';
 import { TripCheckScreen } from '../screens/TripCheckScreen';
 import { TripDestinationScreen } from '../screens/TripDestinationScreen';
 import { TripResultScreen } from '../screens/TripResultScreen';
+import { Stack } from './stack';
 
 export const documentScreens = (
     <Stack.Group>

@@ -1,5 +1,5 @@
-import { FLOW_OPTIONS, Stack } from './stack';
 import { DocumentEditorScreen } from '../screens/DocumentEditorScreen';
+import { FLOW_OPTIONS, Stack } from './stack';
 
 export const editorScreens = (
     <Stack.Group screenOptions={FLOW_OPTIONS}>

@@ -1,6 +1,6 @@
-import { Stack } from './stack';
 import { ExportPdfScreen } from '../screens/ExportPdfScreen';
 import { ShareLogScreen } from '../screens/ShareLogScreen';
+import { Stack } from './stack';
 
 export const exportScreens = (
     <Stack.Group>

@@ -1,7 +1,7 @@
-import { FLOW_OPTIONS, Stack } from './stack';
 import { PersonDetailScreen } from '../screens/PersonDetailScreen';
 import { PersonFormScreen } from '../screens/PersonFormScreen';
 import { UpgradeScreen } from '../screens/UpgradeScreen';
+import { FLOW_OPTIONS, Stack } from './stack';
 
 export const peopleScreens = (
     <Stack.Group>

@@ -1,5 +1,5 @@
-import { Stack } from './stack';
 import { SyncScreen } from '../screens/SyncScreen';
+import { Stack } from './stack';
 
 export const syncScreens = (
     <Stack.Group>

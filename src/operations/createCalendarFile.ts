@@ -1,6 +1,3 @@
-import type { OperationContext } from './context';
-import { requireDocument } from './guards';
-import type { OutgoingFile } from './shareFile';
 import { type ExpiryEvent, formatCalendarFile, hasCalendarEvent } from '../domain/calendarFile';
 import { ExpectedError } from '../domain/errors';
 import { formatOwnedTitle } from '../domain/labels';
@@ -9,6 +6,9 @@ import { getEffectiveOffsets } from '../domain/reminderPlan';
 import { listDocuments } from '../storage/repositories/documentRepository';
 import { listPeople } from '../storage/repositories/personRepository';
 import { getDocumentTypeName } from '../templates/lookup';
+import type { OperationContext } from './context';
+import { requireDocument } from './guards';
+import type { OutgoingFile } from './shareFile';
 
 function listExpiryEvents(documents: IdentityDocument[], people: Person[]): ExpiryEvent[] {
     return documents.flatMap((document) => {

@@ -1,7 +1,3 @@
-import type { OperationContext } from './context';
-import { createTiledPage } from './createTiledPage';
-import { requireDocument } from './guards';
-import type { OutgoingFile } from './shareFile';
 import { getLocalDate } from '../domain/calendarDate';
 import { ExpectedError } from '../domain/errors';
 import { listExportFields, listIdentifiers } from '../domain/export/exportFields';
@@ -13,6 +9,10 @@ import type { Frame } from '../domain/image';
 import type { PageContent } from '../domain/records';
 import { findPerson } from '../storage/repositories/personRepository';
 import { getTemplate } from '../templates/lookup';
+import type { OperationContext } from './context';
+import { createTiledPage } from './createTiledPage';
+import { requireDocument } from './guards';
+import type { OutgoingFile } from './shareFile';
 
 const MAX_FILE_BYTES = 8_000_000;
 const MAX_EDGE_PIXELS = 2000;

@@ -1,10 +1,10 @@
-import type { OperationContext } from './context';
-import { withPageImageFile } from './withPageImageFile';
 import { planTiles } from '../domain/export/pageTiles';
 import type { TiledPage } from '../domain/export/pdfHtml';
 import type { Frame } from '../domain/image';
 import type { PageContent } from '../domain/records';
 import type { Services } from '../services/services';
+import type { OperationContext } from './context';
+import { withPageImageFile } from './withPageImageFile';
 
 async function cropToBase64({ imageProcessor, fileStore }: Services, uri: string, frame: Frame): Promise<string> {
     const tile = await imageProcessor.cropImage(uri, frame);

@@ -1,9 +1,9 @@
-import { type Change, commitChange } from './commitChange';
-import type { OperationContext } from './context';
 import type { IdentityDocument, Page } from '../domain/records';
 import { createTombstone, ERASED_DOCUMENT, ERASED_PAGE } from '../domain/tombstones';
 import { findDocument, writeDocument } from '../storage/repositories/documentRepository';
 import { listPages, writePage } from '../storage/repositories/pageRepository';
+import { type Change, commitChange } from './commitChange';
+import type { OperationContext } from './context';
 
 export async function erasePage({ manager, now, obsoleteFilePaths }: Change, page: Page): Promise<void> {
     await writePage(manager, createTombstone(page, ERASED_PAGE, now));

@@ -1,9 +1,9 @@
-import { commitChange } from './commitChange';
-import type { OperationContext } from './context';
-import { eraseDocument } from './deleteDocument';
 import { createTombstone, ERASED_PERSON } from '../domain/tombstones';
 import { listDocuments } from '../storage/repositories/documentRepository';
 import { findPerson, writePerson } from '../storage/repositories/personRepository';
+import { commitChange } from './commitChange';
+import type { OperationContext } from './context';
+import { eraseDocument } from './deleteDocument';
 
 /** Also deletes the person's documents. */
 export function deletePerson(context: OperationContext, personId: string): Promise<void> {

@@ -1,9 +1,5 @@
 import type { EntityManager } from 'typeorm';
 
-import { commitChange } from './commitChange';
-import type { OperationContext } from './context';
-import { requireDocument } from './guards';
-import { applyDocumentInput, type DocumentInput } from './saveDocument';
 import type { Draft } from '../domain/draft';
 import type { IdentityDocument } from '../domain/records';
 import type { PageStore } from '../storage/pageStore';
@@ -11,6 +7,10 @@ import { findDocument } from '../storage/repositories/documentRepository';
 import { listPages, listReferencedFilePaths } from '../storage/repositories/pageRepository';
 import { readSetting, writeSetting } from '../storage/repositories/settingRepository';
 import { draftSetting } from '../storage/settings/draftSetting';
+import { commitChange } from './commitChange';
+import type { OperationContext } from './context';
+import { requireDocument } from './guards';
+import { applyDocumentInput, type DocumentInput } from './saveDocument';
 
 /** The parts of a document that the form derives from its draft. */
 export type DraftDetails = Pick<

@@ -1,6 +1,6 @@
-import type { OperationContext } from './context';
 import { createShareDetails, createShareLogEntry, type ShareSubject } from '../domain/shareLog';
 import { writeShareLogEntry } from '../storage/repositories/shareLogRepository';
+import type { OperationContext } from './context';
 
 /** Logs a file that left the device without the share sheet, such as `{ format: 'backup', destination }`. */
 export function logShare(

@@ -1,6 +1,3 @@
-import type { OperationContext } from './context';
-import { storePageImage } from './storePageImage';
-import { withPageImageFile } from './withPageImageFile';
 import { getLocalDate } from '../domain/calendarDate';
 import type { DraftPage } from '../domain/draft';
 import { ExpectedError } from '../domain/errors';
@@ -10,6 +7,9 @@ import type { PageContent } from '../domain/records';
 import { findDocumentCrop } from '../domain/scannerFrame';
 import { extractFields } from '../recognition/extractFields';
 import type { Extraction } from '../recognition/types';
+import type { OperationContext } from './context';
+import { storePageImage } from './storePageImage';
+import { withPageImageFile } from './withPageImageFile';
 
 const RETRY_ROTATIONS = [90, 270, 180] as const;
 

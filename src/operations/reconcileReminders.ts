@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { EntityManager } from 'typeorm';
 
-import type { OperationContext } from './context';
 import { ExpectedError } from '../domain/errors';
 import { formatOwnedTitle } from '../domain/labels';
 import { INITIAL_SELF } from '../domain/people';
@@ -15,6 +14,7 @@ import {
     listScheduledReminders,
 } from '../storage/repositories/reminderRepository';
 import { getDocumentTypeName } from '../templates/lookup';
+import type { OperationContext } from './context';
 
 /** Concurrent runs would each schedule the same missing reminder. */
 const reconcileMutex = new Mutex();

@@ -1,8 +1,8 @@
+import { listDocuments } from '../storage/repositories/documentRepository';
 import { commitChange } from './commitChange';
 import type { OperationContext } from './context';
 import { requireDocument } from './guards';
 import { patchDocument } from './updateDocument';
-import { listDocuments } from '../storage/repositories/documentRepository';
 
 /** Archives the other successors. Deleting them would lose both if two devices chose differently. */
 export function resolveRenewalConflict(context: OperationContext, keptDocumentId: string): Promise<void> {

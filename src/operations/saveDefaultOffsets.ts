@@ -1,11 +1,11 @@
-import { commitChange } from './commitChange';
-import type { OperationContext } from './context';
-import { patchDocument } from './updateDocument';
 import { getInitialReminderOffsets } from '../domain/reminderOffsets';
 import { listDocuments } from '../storage/repositories/documentRepository';
 import { writeSetting } from '../storage/repositories/settingRepository';
 import { defaultOffsetsSetting } from '../storage/settings/reminderSettings';
 import { getTemplate } from '../templates/lookup';
+import { commitChange } from './commitChange';
+import type { OperationContext } from './context';
+import { patchDocument } from './updateDocument';
 
 export function saveDefaultOffsets(
     context: OperationContext,

@@ -1,14 +1,14 @@
-import { type Change, commitChange } from './commitChange';
-import type { OperationContext } from './context';
-import { erasePage } from './deleteDocument';
-import { assertPersonEditable, requireDocument } from './guards';
-import { patchDocument } from './updateDocument';
 import { ExpectedError } from '../domain/errors';
 import { MAX_PAGE_COUNT } from '../domain/limits';
 import { getNextUpdatedAt, type IdentityDocument, type PageContent } from '../domain/records';
 import { findDocument, writeDocument } from '../storage/repositories/documentRepository';
 import { listPages, writePage } from '../storage/repositories/pageRepository';
 import { findVersion } from '../storage/repositories/versionRepository';
+import { type Change, commitChange } from './commitChange';
+import type { OperationContext } from './context';
+import { erasePage } from './deleteDocument';
+import { assertPersonEditable, requireDocument } from './guards';
+import { patchDocument } from './updateDocument';
 
 /** `values` must come from `parseFieldValues`. The caller chooses `id`, so a repeated save makes one document. */
 export interface DocumentInput extends Pick<

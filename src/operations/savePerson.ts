@@ -1,6 +1,3 @@
-import { commitChange } from './commitChange';
-import type { OperationContext } from './context';
-import { assertPersonEditable } from './guards';
 import { ExpectedError } from '../domain/errors';
 import { normalizePersonName, validatePersonName } from '../domain/people';
 import { getNextUpdatedAt, type Person } from '../domain/records';
@@ -9,6 +6,9 @@ import { listPeople, writePerson } from '../storage/repositories/personRepositor
 import { readSetting } from '../storage/repositories/settingRepository';
 import { findVersion } from '../storage/repositories/versionRepository';
 import { entitlementSetting } from '../storage/settings/entitlementSetting';
+import { commitChange } from './commitChange';
+import type { OperationContext } from './context';
+import { assertPersonEditable } from './guards';
 
 /** The form chooses the `id` of a new person, so a repeated save updates instead of duplicating. */
 export type PersonInput = Pick<Person, 'id' | 'name' | 'relation' | 'color'>;

@@ -1,6 +1,6 @@
-import type { OperationContext } from './context';
 import { writeSetting } from '../storage/repositories/settingRepository';
 import { lockEnabledSetting, lockOfferAnsweredSetting } from '../storage/settings/lockSettings';
+import type { OperationContext } from './context';
 
 /** Also answers the offer on Radar, so that it does not appear after the lock is turned off. */
 export function setLockEnabled({ database }: OperationContext, isEnabled: boolean): Promise<void> {

@@ -1,11 +1,11 @@
 import type { EntityManager } from 'typeorm';
 
-import type { OperationContext } from './context';
 import { ExpectedError } from '../domain/errors';
 import { createShareDetails, createShareLogEntry, type ShareDetails, type ShareSubject } from '../domain/shareLog';
 import { readSetting, writeSetting } from '../storage/repositories/settingRepository';
 import { writeShareLogEntry } from '../storage/repositories/shareLogRepository';
 import { pendingSharesSetting } from '../storage/settings/shareSettings';
+import type { OperationContext } from './context';
 
 export interface OutgoingFile {
     fileName: string;

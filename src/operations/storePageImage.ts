@@ -1,7 +1,7 @@
-import type { OperationContext } from './context';
 import type { ImageFile } from '../domain/image';
 import type { PageContent } from '../domain/records';
 import { getPageFilePath } from '../storage/pageStore';
+import type { OperationContext } from './context';
 
 const THUMBNAIL_EDGE_PIXELS = 360;
 

@@ -1,11 +1,11 @@
-import { type Change, commitChange } from './commitChange';
-import type { OperationContext } from './context';
-import { assertPersonEditable, requireDocument } from './guards';
 import { getLocalDate } from '../domain/calendarDate';
 import { ExpectedError } from '../domain/errors';
 import { type DocumentStatus, getNextUpdatedAt, type IdentityDocument } from '../domain/records';
 import { addExpiryDayOffset } from '../domain/reminderOffsets';
 import { listDocuments, writeDocument } from '../storage/repositories/documentRepository';
+import { type Change, commitChange } from './commitChange';
+import type { OperationContext } from './context';
+import { assertPersonEditable, requireDocument } from './guards';
 
 export function patchDocument({ manager, now }: Change, document: IdentityDocument, patch: Partial<IdentityDocument>) {
     return writeDocument(manager, { ...document, ...patch, updatedAt: getNextUpdatedAt(now, document.updatedAt) });

@@ -1,8 +1,8 @@
-import type { OperationContext } from './context';
 import type { Entitlement } from '../domain/records';
 import type { PurchaseResult } from '../services/billing';
 import { writeSetting } from '../storage/repositories/settingRepository';
 import { entitlementSetting } from '../storage/settings/entitlementSetting';
+import type { OperationContext } from './context';
 
 // Answers are ordered by sequence number, because `lastVerifiedAt` records the arrival and follows the device clock.
 let lastSequenceNumber = 0;

@@ -1,6 +1,6 @@
-import type { OperationContext } from './context';
 import type { ImageFile } from '../domain/image';
 import type { PageContent } from '../domain/records';
+import type { OperationContext } from './context';
 
 /** Decrypts `page` to a temporary file that exists only while `task` runs. */
 export async function withPageImageFile<Result>(

@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type PropsWithChildren, Suspense, useEffect, useState } from 'react';
 
-import { closeSession, type OpenSession, openSession } from './openSession';
 import { LoadingView } from '../components/atoms/LoadingView';
 import { RecoveryContainer } from '../containers/recovery/RecoveryContainer';
 import { useServices } from '../services/useServices';
@@ -10,6 +9,7 @@ import { writeEraseMarker } from '../storage/eraseStorage';
 import { readSetting } from '../storage/repositories/settingRepository';
 import { entitlementSetting } from '../storage/settings/entitlementSetting';
 import { SessionContext, useRestoreRequestStore } from '../store/session';
+import { closeSession, type OpenSession, openSession } from './openSession';
 
 type SessionState =
     { status: 'opening' | 'erasing' } | { status: 'failed'; error: unknown } | ({ status: 'open' } & OpenSession);

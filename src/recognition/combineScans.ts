@@ -1,9 +1,9 @@
-import { extractFields } from './extractFields';
-import { type ExtractedField, type Extraction, REVIEW_THRESHOLD } from './types';
 import type { CalendarDate } from '../domain/calendarDate';
 import { normalizeDocumentNumber } from '../domain/documentNumber';
 import type { Draft } from '../domain/draft';
 import { CUSTOM_TEMPLATE_ID, getTemplate } from '../templates/lookup';
+import { extractFields } from './extractFields';
+import { type ExtractedField, type Extraction, REVIEW_THRESHOLD } from './types';
 
 /** A name may be spelled differently on two pages of one document; these values may not. */
 const COMPARED_KEYS = ['docNumber', 'birthDate', 'issueDate', 'expiryDate'];

@@ -1,5 +1,5 @@
-import { type ExtractedField, REVIEW_THRESHOLD, type ReviewReason } from './types';
 import type { Frame } from '../domain/image';
+import { type ExtractedField, REVIEW_THRESHOLD, type ReviewReason } from './types';
 
 /** What supports a value: two sources that agree, an MRZ without a sign of a misread, or a printed label. */
 type Evidence = 'sourcesAgree' | 'cleanMrz' | 'labelled';

@@ -1,3 +1,6 @@
+import type { CalendarDate } from '../domain/calendarDate';
+import type { Template } from '../domain/template';
+import { getGenericTemplate, getTemplate } from '../templates/lookup';
 import { createField } from './confidence';
 import { detectDocument } from './mrz/detectDocument';
 import { extractMrzFields, type MrzContext } from './mrz/extractMrzFields';
@@ -10,9 +13,6 @@ import { extractPrintedName } from './printed/name';
 import { extractPrintedNumber, getNumberPattern } from './printed/number';
 import { analyzePage, type PrintedPage } from './printed/page';
 import type { ExtractedField, Extraction, ExtractionInput, ReviewReason } from './types';
-import type { CalendarDate } from '../domain/calendarDate';
-import type { Template } from '../domain/template';
-import { getGenericTemplate, getTemplate } from '../templates/lookup';
 
 type Fields = Extraction['fields'];
 

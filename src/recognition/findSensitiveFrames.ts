@@ -1,8 +1,8 @@
+import { normalizeDocumentNumber } from '../domain/documentNumber';
+import type { Frame, OcrLine } from '../domain/image';
 import { isOverlapping, mergeFrames } from './frames';
 import { TD1_LENGTH, TD2_LENGTH, TD3_LENGTH } from './mrz/characters';
 import { includesSimilar } from './text';
-import { normalizeDocumentNumber } from '../domain/documentNumber';
-import type { Frame, OcrLine } from '../domain/image';
 
 /** Characters that OCR confuses. Each group folds to its first character. */
 const CONFUSION_GROUPS = ['0ODQU', '1IL|!]', '2Z', '4A', '5S$', '6G', '7T', '8B'];

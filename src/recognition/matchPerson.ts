@@ -1,6 +1,6 @@
-import { foldTransliteration, splitWords } from './text';
 import { isUnnamedSelf } from '../domain/people';
 import type { Person } from '../domain/records';
+import { foldTransliteration, splitWords } from './text';
 
 function getNameWords(name: string): string[] {
     return splitWords(name).map(foldTransliteration);

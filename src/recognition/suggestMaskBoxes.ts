@@ -1,7 +1,7 @@
-import { findSensitiveFrames } from './findSensitiveFrames';
-import { isOverlapping, mergeFrames } from './frames';
 import { getArea, type ImageSize, padFrame } from '../domain/export/geometry';
 import type { Frame, OcrLine } from '../domain/image';
+import { findSensitiveFrames } from './findSensitiveFrames';
+import { isOverlapping, mergeFrames } from './frames';
 
 /** A recognizer's frame can cut the glyphs' edges, and JPEG artefacts trace them a little further. */
 const PADDING_FRACTION_OF_LONG_EDGE = 0.008;

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { DataSource, type EntityManager } from 'typeorm';
 
-import { ENTITIES, MIGRATIONS } from './schema';
 import type { SqliteConnection } from '../services/sqliteDriver';
+import { ENTITIES, MIGRATIONS } from './schema';
 
 type DatabaseTask<Result> = (manager: EntityManager) => Promise<Result>;
 

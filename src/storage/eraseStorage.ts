@@ -1,11 +1,11 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { deleteAllPageFiles } from './pageStore';
-import { entitlementSetting } from './settings/entitlementSetting';
 import type { Entitlement } from '../domain/records';
 import type { FileStore } from '../services/fileStore';
 import { SECRET_NAMES } from '../services/keyStore';
 import type { Services } from '../services/services';
+import { deleteAllPageFiles } from './pageStore';
+import { entitlementSetting } from './settings/entitlementSetting';
 
 /** While this file exists, storage is erased before it opens. It holds the entitlement that outlives the erase. */
 const ERASE_MARKER_PATH = 'erase.json';

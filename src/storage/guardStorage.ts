@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
+import { StorageClosedError } from '../domain/errors';
 import type { Database } from './database';
 import type { PageStore } from './pageStore';
-import { StorageClosedError } from '../domain/errors';
 
 /**
  * Makes `database.close` wait for the writes in progress and reject every later query and page write with

@@ -1,5 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
+import { SECRET_NAMES } from '../services/keyStore';
+import type { Services } from '../services/services';
 import { createDatabase, type Database } from './database';
 import { deleteEraseMarker, runPendingErase } from './eraseStorage';
 import { guardStorage } from './guardStorage';
@@ -7,8 +9,6 @@ import { createPageStore, deleteAllPageFiles, type PageStore } from './pageStore
 import { insertSelfIfAbsent } from './repositories/personRepository';
 import { writeSetting } from './repositories/settingRepository';
 import { entitlementSetting } from './settings/entitlementSetting';
-import { SECRET_NAMES } from '../services/keyStore';
-import type { Services } from '../services/services';
 
 const KEY_BYTE_COUNT = 32;
 

@@ -1,5 +1,11 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
 
+import type { OperationContext } from '../operations/context';
+import { listReferencedFilePaths } from '../storage/repositories/pageRepository';
+import { readContentRevision } from '../storage/repositories/revisionRepository';
+import { lastBackupSetting } from '../storage/settings/backupSettings';
+import { getBackupStatus } from '../sync/backup/backupStatus';
+import { createBackup } from '../sync/backup/createBackup';
 import { useCurrentKeyId } from './recoveryKey';
 import { useOperationContext } from './session';
 import { createSessionStore } from './sessionStore';
@@ -7,12 +13,6 @@ import { useSetting } from './settings';
 import { showSuccess } from './snackbarStore';
 import { createStoredQuery } from './storedQuery';
 import { useOperation } from './useOperation';
-import type { OperationContext } from '../operations/context';
-import { listReferencedFilePaths } from '../storage/repositories/pageRepository';
-import { readContentRevision } from '../storage/repositories/revisionRepository';
-import { lastBackupSetting } from '../storage/settings/backupSettings';
-import { getBackupStatus } from '../sync/backup/backupStatus';
-import { createBackup } from '../sync/backup/createBackup';
 
 interface BackupProgress {
     isRunning: boolean;

@@ -1,5 +1,5 @@
-import { useFileShare } from './sharing';
 import { createCalendarFile } from '../operations/createCalendarFile';
+import { useFileShare } from './sharing';
 
 /** Shares the expiry date of `documentId`, or of every current document if it is omitted. */
 export function useExportCalendar() {

@@ -1,14 +1,14 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
 
-import { useOperationContext } from './session';
-import { showSuccess } from './snackbarStore';
-import { createStoredQuery } from './storedQuery';
-import { useOperation } from './useOperation';
 import type { IdentityDocument } from '../domain/records';
 import type { OperationContext } from '../operations/context';
 import { deleteDocument } from '../operations/deleteDocument';
 import { addExpiryDayReminder, setDocumentStatus } from '../operations/updateDocument';
 import { listDocuments } from '../storage/repositories/documentRepository';
+import { useOperationContext } from './session';
+import { showSuccess } from './snackbarStore';
+import { createStoredQuery } from './storedQuery';
+import { useOperation } from './useOperation';
 
 export function createDocumentsQuery(context: OperationContext) {
     return createStoredQuery(context, ['documents'], (manager) => listDocuments(manager));

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { showError } from './errorStore';
-import { useSetting } from './settings';
-import { useOperation } from './useOperation';
 import type { Entitlement } from '../domain/records';
 import { restorePurchases, subscribeToPro } from '../operations/updateEntitlement';
 import { useServices } from '../services/useServices';
 import { entitlementSetting } from '../storage/settings/entitlementSetting';
+import { showError } from './errorStore';
+import { useSetting } from './settings';
+import { useOperation } from './useOperation';
 
 export function useEntitlement(): Entitlement {
     return useSetting(entitlementSetting);

@@ -1,5 +1,5 @@
-import { createSessionStore } from './sessionStore';
 import { ExpectedError, getUserMessage, isCausedByClosedStorage } from '../domain/errors';
+import { createSessionStore } from './sessionStore';
 
 interface ErrorState {
     error: { title: string; message: string } | null;

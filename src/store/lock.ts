@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { createSessionStore } from './sessionStore';
-import { useSetting } from './settings';
-import { useForegroundListener } from './useForegroundListener';
 import { type ClockReading, hasLockTimedOut } from '../domain/lockTimeout';
 import type { AuthenticationMethod, AuthenticationResult } from '../services/authenticator';
 import type { Clock } from '../services/clock';
 import type { Services } from '../services/services';
 import { useServices } from '../services/useServices';
 import { lockEnabledSetting } from '../storage/settings/lockSettings';
+import { createSessionStore } from './sessionStore';
+import { useSetting } from './settings';
+import { useForegroundListener } from './useForegroundListener';
 
 interface LockState {
     isAuthenticated: boolean;

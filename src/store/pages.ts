@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useOperationContext } from './session';
-import { createStoredQuery } from './storedQuery';
 import type { PageVariant } from '../storage/pageStore';
 import { listPages } from '../storage/repositories/pageRepository';
+import { useOperationContext } from './session';
+import { createStoredQuery } from './storedQuery';
 
 // `gcTime: 0` releases OCR text and decrypted images as soon as no screen shows them.
 

@@ -3,14 +3,14 @@ import { Mutex } from 'async-mutex';
 import { getLocales } from 'expo-localization';
 import { useEffect, useRef, useState } from 'react';
 
-import { useOperationContext } from './session';
-import { useFileShare } from './sharing';
 import { getSheetSize, type SheetSize } from '../domain/export/pdfLayout';
 import type { PageContent } from '../domain/records';
 import { createPdfFile, type PdfInput } from '../operations/createPdfFile';
 import { withPageImageFile } from '../operations/withPageImageFile';
 import { getOcrScript } from '../recognition/ocrScript';
 import { suggestMaskBoxes } from '../recognition/suggestMaskBoxes';
+import { useOperationContext } from './session';
+import { useFileShare } from './sharing';
 
 export function getDeviceSheetSize(): SheetSize {
     return getSheetSize(getLocales()[0].regionCode);

@@ -1,15 +1,15 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
 
-import { useEntitlement } from './entitlement';
-import { useOperationContext } from './session';
-import { createStoredQuery } from './storedQuery';
-import { useOperation } from './useOperation';
 import type { Person } from '../domain/records';
 import { canAddPerson, getReadOnlyPersonIds } from '../domain/tierLimits';
 import type { OperationContext } from '../operations/context';
 import { deletePerson } from '../operations/deletePerson';
 import { savePerson } from '../operations/savePerson';
 import { listPeople } from '../storage/repositories/personRepository';
+import { useEntitlement } from './entitlement';
+import { useOperationContext } from './session';
+import { createStoredQuery } from './storedQuery';
+import { useOperation } from './useOperation';
 
 export function createPeopleQuery(context: OperationContext) {
     return createStoredQuery(context, ['people'], listPeople);

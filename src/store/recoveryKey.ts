@@ -1,14 +1,14 @@
 import { useMutation, useSuspenseQuery } from '@tanstack/react-query';
 
+import type { Cipher } from '../services/cipher';
+import { useServices } from '../services/useServices';
+import { loadKeyring, setCurrentKey } from '../sync/keys/keyring';
+import { generateRecoveryKey, type RecoveryKey } from '../sync/keys/recoveryKey';
 import { showError } from './errorStore';
 import { createSessionStore } from './sessionStore';
 import { STORED_QUERY_KEY } from './storedQuery';
 import { useAuthorize } from './useAuthorize';
 import { useOperation } from './useOperation';
-import type { Cipher } from '../services/cipher';
-import { useServices } from '../services/useServices';
-import { loadKeyring, setCurrentKey } from '../sync/keys/keyring';
-import { generateRecoveryKey, type RecoveryKey } from '../sync/keys/recoveryKey';
 
 /** Outlives the screen, so the key stays the same if the app locks while the user is writing it down. */
 const useUnconfirmedKeyStore = createSessionStore<{ key: RecoveryKey | null }>(() => ({ key: null }));

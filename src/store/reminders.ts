@@ -1,12 +1,12 @@
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 
+import { requestReminderPermission } from '../operations/requestReminderPermission';
+import { saveDefaultOffsets } from '../operations/saveDefaultOffsets';
+import { useServices } from '../services/useServices';
 import { showError } from './errorStore';
 import { createSessionStore } from './sessionStore';
 import { STORED_QUERY_KEY } from './storedQuery';
 import { useOperation } from './useOperation';
-import { requestReminderPermission } from '../operations/requestReminderPermission';
-import { saveDefaultOffsets } from '../operations/saveDefaultOffsets';
-import { useServices } from '../services/useServices';
 
 /** Under `STORED_QUERY_KEY`, so that it is refreshed after the operation that requests the permission. */
 const REMINDER_STATUS_KEY = [STORED_QUERY_KEY, 'reminderStatus'];

@@ -1,6 +1,3 @@
-import { showError } from './errorStore';
-import { createSessionStore } from './sessionStore';
-import { useOperation } from './useOperation';
 import { isCausedByClosedStorage } from '../domain/errors';
 import type { OperationContext } from '../operations/context';
 import type { BackupReader } from '../services/backupFiles';
@@ -12,6 +9,9 @@ import { type DeletedItem, listDeletedItems } from '../sync/backup/restorePlan';
 import { type BackupFile, type VerifiedBackup, verifyBackup } from '../sync/backup/verifyBackup';
 import { findRecoveryKey } from '../sync/keys/keyring';
 import type { RecoveryKey } from '../sync/keys/recoveryKey';
+import { showError } from './errorStore';
+import { createSessionStore } from './sessionStore';
+import { useOperation } from './useOperation';
 
 export type RestoreStep =
     | { name: 'start' }

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 
-import { createSessionStore } from './sessionStore';
 import type { OperationContext } from '../operations/context';
+import { createSessionStore } from './sessionStore';
 
 /** Exists while storage is open. */
 export interface Session {

@@ -1,8 +1,5 @@
 import { type QueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
-import { useOperationContext } from './session';
-import { createStoredQuery, STORED_QUERY_KEY } from './storedQuery';
-import { useOperation } from './useOperation';
 import type { OperationContext } from '../operations/context';
 import {
     getSettingValue,
@@ -10,6 +7,9 @@ import {
     type Setting,
     writeSetting,
 } from '../storage/repositories/settingRepository';
+import { useOperationContext } from './session';
+import { createStoredQuery, STORED_QUERY_KEY } from './storedQuery';
+import { useOperation } from './useOperation';
 
 const SETTINGS_KEY = 'settings';
 

@@ -1,14 +1,14 @@
 import { useMutation, useSuspenseQuery } from '@tanstack/react-query';
 
+import type { ShareLogEntry } from '../domain/records';
+import type { OperationContext } from '../operations/context';
+import { type CompletedShare, logCompletedShare, type OutgoingFile, shareFile } from '../operations/shareFile';
+import { listShareLogEntries } from '../storage/repositories/shareLogRepository';
 import { showError } from './errorStore';
 import { useOperationContext } from './session';
 import { showSuccess } from './snackbarStore';
 import { createStoredQuery } from './storedQuery';
 import { useOperation } from './useOperation';
-import type { ShareLogEntry } from '../domain/records';
-import type { OperationContext } from '../operations/context';
-import { type CompletedShare, logCompletedShare, type OutgoingFile, shareFile } from '../operations/shareFile';
-import { listShareLogEntries } from '../storage/repositories/shareLogRepository';
 
 /** Long enough for the share sheet to cover the screen, so that a second tap cannot open another. */
 const SHEET_OPENING_TIMEOUT_MS = 2000;

@@ -1,10 +1,5 @@
 import { type QueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
-import { useOperationContext } from './session';
-import { createSessionStore } from './sessionStore';
-import { refreshSettings, useSetting } from './settings';
-import { createStoredQuery, refreshStoredQueries } from './storedQuery';
-import { useOperation } from './useOperation';
 import type { OperationContext } from '../operations/context';
 import { reconcileReminders } from '../operations/reconcileReminders';
 import { readSetting } from '../storage/repositories/settingRepository';
@@ -13,6 +8,11 @@ import { syncStateSetting } from '../storage/settings/syncSettings';
 import { disconnectSync, wipeCloud } from '../sync/connection';
 import type { SyncProgress } from '../sync/engine/syncRun';
 import { createSyncScheduler, type SyncScheduler } from '../sync/scheduler';
+import { useOperationContext } from './session';
+import { createSessionStore } from './sessionStore';
+import { refreshSettings, useSetting } from './settings';
+import { createStoredQuery, refreshStoredQueries } from './storedQuery';
+import { useOperation } from './useOperation';
 
 interface SyncActivity {
     scheduler: SyncScheduler | null;

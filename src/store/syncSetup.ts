@@ -1,6 +1,3 @@
-import { createSessionStore } from './sessionStore';
-import { getSyncScheduler } from './sync';
-import { useOperation } from './useOperation';
 import type { OperationContext } from '../operations/context';
 import type { Services } from '../services/services';
 import type { SyncAccount } from '../services/syncStore';
@@ -10,6 +7,9 @@ import type { RecoveryKey } from '../sync/keys/recoveryKey';
 import { getSyncErrorCode } from '../sync/syncErrors';
 import { patchSyncState, readSyncState } from '../sync/syncState';
 import type { WebDavInput } from '../sync/webDavAccount';
+import { createSessionStore } from './sessionStore';
+import { getSyncScheduler } from './sync';
+import { useOperation } from './useOperation';
 
 interface AccountInspection {
     account: SyncAccount;

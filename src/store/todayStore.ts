@@ -1,5 +1,5 @@
-import { createSessionStore } from './sessionStore';
 import { type CalendarDate, getLocalDate } from '../domain/calendarDate';
+import { createSessionStore } from './sessionStore';
 
 const useTodayStore = createSessionStore<{ today: CalendarDate }>(() => ({ today: '' }));
 

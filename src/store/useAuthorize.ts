@@ -1,11 +1,11 @@
-import { AUTHENTICATION_FAILURE_MESSAGES } from './authenticationMessages';
-import { showError } from './errorStore';
-import { authenticateOwner } from './lock';
-import { useSetting } from './settings';
 import { ExpectedError } from '../domain/errors';
 import type { Services } from '../services/services';
 import { useServices } from '../services/useServices';
 import { lockEnabledSetting } from '../storage/settings/lockSettings';
+import { AUTHENTICATION_FAILURE_MESSAGES } from './authenticationMessages';
+import { showError } from './errorStore';
+import { authenticateOwner } from './lock';
+import { useSetting } from './settings';
 
 /** Resolves to true after authentication. A failure other than a cancellation opens the error dialog. */
 export async function confirmOwner(services: Services, promptMessage: string): Promise<boolean> {

@@ -1,6 +1,6 @@
+import { useServices } from '../services/useServices';
 import { showError } from './errorStore';
 import { showSuccess } from './snackbarStore';
-import { useServices } from '../services/useServices';
 
 const CLIPBOARD_TIMEOUT_SECONDS = 60;
 

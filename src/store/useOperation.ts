@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import type { OperationContext } from '../operations/context';
 import { showError } from './errorStore';
 import { useOperationContext } from './session';
 import { refreshStoredQueries } from './storedQuery';
-import type { OperationContext } from '../operations/context';
 
 /** The `mutationKey` of every operation, for observers such as sync. */
 export const OPERATION_MUTATION_KEY = ['operation'];

@@ -1,11 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { createEnvelope, FORMAT_VERSION } from './format/envelope';
-import { getHeaderId, listHeaders, type StoreHeader } from './format/objectIds';
-import { setCurrentKey } from './keys/keyring';
-import { assertKeyId, type RecoveryKey } from './keys/recoveryKey';
-import { getSyncErrorCode, SyncError } from './syncErrors';
-import { readSyncState } from './syncState';
 import type { OperationContext } from '../operations/context';
 import type { Cipher } from '../services/cipher';
 import type { Services } from '../services/services';
@@ -13,6 +7,12 @@ import type { SyncAccount, SyncStore } from '../services/syncStore';
 import { writeSetting } from '../storage/repositories/settingRepository';
 import { clearSyncedVersions } from '../storage/repositories/syncedVersionRepository';
 import { syncStateSetting } from '../storage/settings/syncSettings';
+import { createEnvelope, FORMAT_VERSION } from './format/envelope';
+import { getHeaderId, listHeaders, type StoreHeader } from './format/objectIds';
+import { setCurrentKey } from './keys/keyring';
+import { assertKeyId, type RecoveryKey } from './keys/recoveryKey';
+import { getSyncErrorCode, SyncError } from './syncErrors';
+import { readSyncState } from './syncState';
 
 const RANDOM_ID_BYTE_COUNT = 8;
 

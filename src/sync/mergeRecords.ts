@@ -1,12 +1,12 @@
 import type { EntityManager } from 'typeorm';
 
-import { repairInvariants } from './repairInvariants';
 import type { Person } from '../domain/records';
 import { getRecordKey, getReference, type TaggedRecord } from '../domain/taggedRecord';
 import type { Change } from '../operations/commitChange';
 import { readSetting, writeSetting } from '../storage/repositories/settingRepository';
 import { findRecords, writeRecord } from '../storage/repositories/taggedRecordRepository';
 import { restoredPersonIdsSetting } from '../storage/settings/syncSettings';
+import { repairInvariants } from './repairInvariants';
 
 interface MergeOptions {
     /** True if an incoming record replaces a stored one with the same `updatedAt`. */

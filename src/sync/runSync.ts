@@ -1,14 +1,14 @@
+import type { OperationContext } from '../operations/context';
+import { readSetting } from '../storage/repositories/settingRepository';
+import { listPendingRecords, loadSyncedVersions } from '../storage/repositories/syncedVersionRepository';
+import { entitlementSetting } from '../storage/settings/entitlementSetting';
+import type { SyncConnection, SyncErrorCode, SyncState } from '../storage/settings/syncSettings';
 import { assertGeneration, exchangeRecords } from './engine/exchangeRecords';
 import { listMissingFilePaths } from './engine/pageImages';
 import { openRemote, type Remote } from './engine/remote';
 import type { SyncListeners, SyncRun } from './engine/syncRun';
 import { getSyncErrorCode, SyncError } from './syncErrors';
 import { patchSyncState, readSyncState } from './syncState';
-import type { OperationContext } from '../operations/context';
-import { readSetting } from '../storage/repositories/settingRepository';
-import { listPendingRecords, loadSyncedVersions } from '../storage/repositories/syncedVersionRepository';
-import { entitlementSetting } from '../storage/settings/entitlementSetting';
-import type { SyncConnection, SyncErrorCode, SyncState } from '../storage/settings/syncSettings';
 
 /** A change feed does not report missing objects, so a complete listing is due at this interval. */
 const COMPLETE_LISTING_INTERVAL_MS = 7 * 86_400_000;

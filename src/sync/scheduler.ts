@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 
+import type { OperationContext } from '../operations/context';
+import { listPendingRecords } from '../storage/repositories/syncedVersionRepository';
 import type { SyncListeners } from './engine/syncRun';
 import { runSync, type SyncOptions } from './runSync';
 import { readSyncState } from './syncState';
-import type { OperationContext } from '../operations/context';
-import { listPendingRecords } from '../storage/repositories/syncedVersionRepository';
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;

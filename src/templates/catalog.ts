@@ -1,3 +1,4 @@
+import type { Template } from '../domain/template';
 import unitedArabEmirates from './ae.json';
 import australia from './au.json';
 import brazil from './br.json';
@@ -24,7 +25,6 @@ import poland from './pl.json';
 import singapore from './sg.json';
 import taiwan from './tw.json';
 import unitedStates from './us.json';
-import type { Template } from '../domain/template';
 
 /** JSON imports widen enum values to `string`; a test checks every file against `templateSchema`. */
 export const ALL_TEMPLATES = [

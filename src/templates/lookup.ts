@@ -1,5 +1,5 @@
-import { ALL_TEMPLATES } from './catalog';
 import type { Template } from '../domain/template';
+import { ALL_TEMPLATES } from './catalog';
 
 export const CUSTOM_TEMPLATE_ID = 'custom';
 

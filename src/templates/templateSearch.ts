@@ -1,10 +1,10 @@
-import { ALL_TEMPLATES } from './catalog';
-import { GENERIC_TEMPLATES, listCountryTemplates } from './lookup';
 import { COUNTRIES } from '../domain/countries';
 import { createExactCountryPredicate, getCountrySearchText } from '../domain/countrySearch';
 import { DOCUMENT_TYPE_LABELS } from '../domain/labels';
 import { createSearchPredicate, createSearchText } from '../domain/search';
 import type { DocumentType, Template } from '../domain/template';
+import { ALL_TEMPLATES } from './catalog';
+import { GENERIC_TEMPLATES, listCountryTemplates } from './lookup';
 
 /** `country` is the issuer, which a generic template does not determine. */
 export interface TemplateChoice {

@@ -1,8 +1,8 @@
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { disk, resetDisk } from './fakeFileSystem';
 import { deviceBackupFiles } from '../../src/adapters/deviceBackupFiles';
+import { disk, resetDisk } from './fakeFileSystem';
 
 jest.mock('expo-file-system', () => ({ ...jest.requireActual('./fakeFileSystem'), FileMode: {} }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));

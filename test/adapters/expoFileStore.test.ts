@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 
-import { disk, resetDisk } from './fakeFileSystem';
 import { expoFileStore } from '../../src/adapters/expoFileStore';
+import { disk, resetDisk } from './fakeFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));

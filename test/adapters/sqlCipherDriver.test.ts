@@ -1,5 +1,5 @@
-import { disk, resetDisk } from './fakeFileSystem';
 import { sqlCipherDriver } from '../../src/adapters/sqlCipherDriver';
+import { disk, resetDisk } from './fakeFileSystem';
 
 const KEY = new Uint8Array(32).fill(0xab);
 const KEY_STATEMENT = `PRAGMA key = "x'${'ab'.repeat(32)}'"`;

@@ -1,6 +1,6 @@
+import { createCloudKitStore } from '../../src/adapters/cloud/cloudKitStore';
 import { createCloudKitError, createFakeCloudKitDatabase } from './fakeCloudKitDatabase';
 import { SYNC_STORE_CONTRACT } from './syncStoreContract';
-import { createCloudKitStore } from '../../src/adapters/cloud/cloudKitStore';
 
 function createStore(overrides = {}) {
     return createCloudKitStore({ ...createFakeCloudKitDatabase(), ...overrides });

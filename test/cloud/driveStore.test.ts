@@ -1,6 +1,6 @@
+import { createDriveStore, requestDriveAccess } from '../../src/adapters/cloud/driveStore';
 import { createErrorReply, startDriveServer } from './driveServer';
 import { SYNC_STORE_CONTRACT } from './syncStoreContract';
-import { createDriveStore, requestDriveAccess } from '../../src/adapters/cloud/driveStore';
 
 const OBJECT = { id: 'a', bytes: Uint8Array.of(1) };
 

@@ -1,5 +1,5 @@
-import { SYNC_STORE_CONTRACT } from './syncStoreContract';
 import { createFakeSyncStore } from '../fakeSyncStore';
+import { SYNC_STORE_CONTRACT } from './syncStoreContract';
 
 describe.each([true, false])('fake store with hasChangeFeed %s', (hasChangeFeed) => {
     it.each(Object.entries(SYNC_STORE_CONTRACT))('%s', (_title, runCase) => {

@@ -1,7 +1,7 @@
-import { buildDocument } from './buildDocument';
 import { createDocumentIndex, type DocumentFilter, listDocumentRows } from '../../src/domain/documentSearch';
 import { INITIAL_SELF } from '../../src/domain/people';
 import { getTemplate } from '../../src/templates/lookup';
+import { buildDocument } from './buildDocument';
 
 const PEOPLE = [
     { ...INITIAL_SELF, id: 'mia', name: 'Mia' },

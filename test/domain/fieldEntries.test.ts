@@ -1,7 +1,7 @@
-import { buildDocument } from './buildDocument';
 import { listFieldEntries } from '../../src/domain/fieldEntries';
 import type { IdentityDocument } from '../../src/domain/records';
 import { getTemplate } from '../../src/templates/lookup';
+import { buildDocument } from './buildDocument';
 
 function listEntries(overrides: Partial<IdentityDocument>) {
     return listFieldEntries(buildDocument('gb-passport', overrides), getTemplate('gb-passport'));

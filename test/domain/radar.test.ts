@@ -1,7 +1,7 @@
+import { layOutDial, MARKER_SIZE } from '../../src/containers/radar/dialLayout';
 import { addCalendarDays } from '../../src/domain/calendarDate';
 import { INITIAL_SELF } from '../../src/domain/people';
 import { computeRadar } from '../../src/domain/radar';
-import { layOutDial, MARKER_SIZE } from '../../src/containers/radar/dialLayout';
 
 const TODAY = '2027-01-10';
 

@@ -1,5 +1,5 @@
-import { buildDocument } from './buildDocument';
 import { listRenewalHistory } from '../../src/domain/renewalHistory';
+import { buildDocument } from './buildDocument';
 
 /** `replacesIds` maps each document's id to its `replacesId`. */
 function listHistoryIds(shownId: string, replacesIds: Record<string, string | null>) {

@@ -29,6 +29,7 @@ function interruptAtStep(services, stepIndex: number) {
 
     return function stopInterrupting() {
         services.sqliteDriver.onStatement = () => {};
+
         spies.forEach((spy) => spy.mockRestore());
     };
 }

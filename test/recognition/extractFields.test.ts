@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { createMrz, extract, PASSPORT_DATA_ROW, PASSPORT_NAME_ROW, PASSPORT_PRINTED_TEXT } from './specimens';
 import { REVIEW_THRESHOLD } from '../../src/recognition/types';
 import { ALL_TEMPLATES } from '../../src/templates/catalog';
+import { createMrz, extract, PASSPORT_DATA_ROW, PASSPORT_NAME_ROW, PASSPORT_PRINTED_TEXT } from './specimens';
 
 const PROPERTY_OPTIONS = { seed: 9303, numRuns: 400 };
 const CODES_BY_FORMAT = { TD1: 'ID', TD2: 'I<', TD3: 'P<', MRVA: 'V<', MRVB: 'V<' };

@@ -1,6 +1,6 @@
-import { createLine, createLines, PASSPORT_DATA_ROW, PASSPORT_NAME_ROW } from './specimens';
 import type { OcrLine } from '../../src/domain/image';
 import { findSensitiveFrames } from '../../src/recognition/findSensitiveFrames';
+import { createLine, createLines, PASSPORT_DATA_ROW, PASSPORT_NAME_ROW } from './specimens';
 
 function listCoveredTexts(lines: OcrLine[], identifiers: string[], recognizedLines = lines): string[] {
     const frames = findSensitiveFrames(recognizedLines, identifiers);

@@ -1,10 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { createSpecimenLines, PASSPORT_SPECIMEN } from '../../dev/specimen';
+import { listDocuments } from '../../src/storage/repositories/documentRepository';
 import { fakeCamera } from './fakeCamera';
 import { type FakeImage, writeFakeImage } from './fakeImages';
 import { fillField, pressButton, pressControl } from './renderApp';
-import { createSpecimenLines, PASSPORT_SPECIMEN } from '../../dev/specimen';
-import { listDocuments } from '../../src/storage/repositories/documentRepository';
 
 export const PASSPORT_LINES = createSpecimenLines(PASSPORT_SPECIMEN);
 

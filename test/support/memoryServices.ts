@@ -1,11 +1,11 @@
-import { createFakeImageServices } from './fakeImages';
-import { createMemoryFileStore } from './memoryFileStore';
-import { nodeCipher } from './nodeCipher';
 import { createSharedFakes } from '../../dev/createSharedFakes';
 import { createFakeBackupFiles } from '../../dev/fakeBackupFiles';
 import { createFakeClock } from '../../dev/fakeClock';
 import { createFakeKeyStore } from '../../dev/fakeKeyStore';
 import { createFakeSharing } from '../../dev/fakeSharing';
+import { createFakeImageServices } from './fakeImages';
+import { createMemoryFileStore } from './memoryFileStore';
+import { nodeCipher } from './nodeCipher';
 
 /** Every service except the SQLite driver. The clock stands at noon, local time, on 2027-01-10. */
 export function createMemoryServices() {

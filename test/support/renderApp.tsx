@@ -1,8 +1,8 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createTestServices } from './testServices';
 import { App } from '../../src/App';
+import { createTestServices } from './testServices';
 
 const appStateListeners = new Set<(state: string) => void>();
 

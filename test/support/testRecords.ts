@@ -1,4 +1,3 @@
-import { type FakeImage, writeFakeImage } from './fakeImages';
 import { INITIAL_SELF } from '../../src/domain/people';
 import { DEFAULT_REMINDER_OFFSETS, getInitialReminderOffsets } from '../../src/domain/reminderOffsets';
 import { type DocumentInput, saveDocument } from '../../src/operations/saveDocument';
@@ -7,6 +6,7 @@ import { storePageImage } from '../../src/operations/storePageImage';
 import { writeSetting } from '../../src/storage/repositories/settingRepository';
 import { entitlementSetting } from '../../src/storage/settings/entitlementSetting';
 import { getTemplate } from '../../src/templates/lookup';
+import { type FakeImage, writeFakeImage } from './fakeImages';
 
 export function addPerson(context, overrides: Partial<PersonInput> = {}) {
     return savePerson(context, {

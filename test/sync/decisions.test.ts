@@ -1,15 +1,3 @@
-import {
-    countPendingChanges,
-    createConnectedDevice,
-    createDevice,
-    createDevicePair,
-    type Device,
-    listObjectIds,
-    OTHER_KEY,
-    syncInOrder,
-    TEST_ACCOUNT,
-    TEST_KEY,
-} from './syncDevices';
 import { INITIAL_SELF } from '../../src/domain/people';
 import { findRenewalConflicts } from '../../src/domain/renewalConflicts';
 import { deleteDocument } from '../../src/operations/deleteDocument';
@@ -26,6 +14,18 @@ import { runSync } from '../../src/sync/runSync';
 import { patchSyncState, readSyncState } from '../../src/sync/syncState';
 import { createFakeSyncStore } from '../fakeSyncStore';
 import { addDocument, addPerson, storeTestPage } from '../support/testRecords';
+import {
+    countPendingChanges,
+    createConnectedDevice,
+    createDevice,
+    createDevicePair,
+    type Device,
+    listObjectIds,
+    OTHER_KEY,
+    syncInOrder,
+    TEST_ACCOUNT,
+    TEST_KEY,
+} from './syncDevices';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;

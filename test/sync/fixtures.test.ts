@@ -2,7 +2,6 @@ import { createDecipheriv, createHmac, hkdfSync } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { countPendingChanges, createConnectedDevice, type Device, syncInOrder, TEST_KEY } from './syncDevices';
 import type { SecretName } from '../../src/services/keyStore';
 import { listDocuments } from '../../src/storage/repositories/documentRepository';
 import { listPages } from '../../src/storage/repositories/pageRepository';
@@ -11,6 +10,7 @@ import { listShareLogEntries } from '../../src/storage/repositories/shareLogRepo
 import { createFakeSyncStore } from '../fakeSyncStore';
 import { decodeFakeImage } from '../support/fakeImages';
 import { createTestContext, createTestServices } from '../support/testServices';
+import { countPendingChanges, createConnectedDevice, type Device, syncInOrder, TEST_KEY } from './syncDevices';
 
 // The fixtures are files that format version 1 wrote. They never change: every later release must open them.
 const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/v1');

@@ -1,3 +1,13 @@
+import { deleteDocument } from '../../src/operations/deleteDocument';
+import { listAllRecords } from '../../src/storage/repositories/taggedRecordRepository';
+import { connectSync, disconnectSync } from '../../src/sync/connection';
+import { createEnvelope } from '../../src/sync/format/envelope';
+import { runSync } from '../../src/sync/runSync';
+import { readSyncState } from '../../src/sync/syncState';
+import { createFakeSyncStore } from '../fakeSyncStore';
+import { JPEG_SIGNATURE } from '../support/fakeImages';
+import { nodeCipher } from '../support/nodeCipher';
+import { addDocument, addPerson, setPro, storeTestPage } from '../support/testRecords';
 import {
     countPendingChanges,
     createConnectedDevice,
@@ -9,16 +19,6 @@ import {
     TEST_ACCOUNT,
     TEST_KEY,
 } from './syncDevices';
-import { deleteDocument } from '../../src/operations/deleteDocument';
-import { listAllRecords } from '../../src/storage/repositories/taggedRecordRepository';
-import { connectSync, disconnectSync } from '../../src/sync/connection';
-import { createEnvelope } from '../../src/sync/format/envelope';
-import { runSync } from '../../src/sync/runSync';
-import { readSyncState } from '../../src/sync/syncState';
-import { createFakeSyncStore } from '../fakeSyncStore';
-import { JPEG_SIGNATURE } from '../support/fakeImages';
-import { nodeCipher } from '../support/nodeCipher';
-import { addDocument, addPerson, setPro, storeTestPage } from '../support/testRecords';
 
 const readRecords = ({ database }: Device) => database.read(listAllRecords);
 const readKinds = async (device: Device) => (await readRecords(device)).map(({ kind }) => kind);

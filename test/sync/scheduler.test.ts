@@ -1,6 +1,6 @@
-import { createDevicePair, listObjectIds } from './syncDevices';
 import { createSyncScheduler } from '../../src/sync/scheduler';
 import { addDocument } from '../support/testRecords';
+import { createDevicePair, listObjectIds } from './syncDevices';
 
 async function startScheduler() {
     const { cloud, phone } = await createDevicePair();

@@ -1,5 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { TEST_WEBDAV_LOGIN } from '../../dev/fakeSyncProviders';
+import { deletePerson } from '../../src/operations/deletePerson';
+import { writeSetting } from '../../src/storage/repositories/settingRepository';
+import { lockEnabledSetting } from '../../src/storage/settings/lockSettings';
+import { wipeCloud } from '../../src/sync/connection';
+import { formatRecoveryKey } from '../../src/sync/keys/recoveryKey';
+import { fillField, openTab, pressButton, pressControl, renderApp, simulateAbsence } from '../support/renderApp';
+import { addDocument, addPerson, setPro } from '../support/testRecords';
 import {
     createConnectedDevice,
     createDevice,
@@ -9,14 +17,6 @@ import {
     syncInOrder,
     TEST_KEY_TEXT,
 } from './syncDevices';
-import { TEST_WEBDAV_LOGIN } from '../../dev/fakeSyncProviders';
-import { deletePerson } from '../../src/operations/deletePerson';
-import { writeSetting } from '../../src/storage/repositories/settingRepository';
-import { lockEnabledSetting } from '../../src/storage/settings/lockSettings';
-import { wipeCloud } from '../../src/sync/connection';
-import { formatRecoveryKey } from '../../src/sync/keys/recoveryKey';
-import { fillField, openTab, pressButton, pressControl, renderApp, simulateAbsence } from '../support/renderApp';
-import { addDocument, addPerson, setPro } from '../support/testRecords';
 
 const getSyncSwitch = () => screen.findByRole('switch', { name: /^Sync/ });
 

@@ -1,4 +1,3 @@
-import { createConnectedDevice, createDevicePair, syncInOrder, TEST_ACCOUNT, TEST_KEY } from './syncDevices';
 import { ExpectedError } from '../../src/domain/errors';
 import { listDocuments } from '../../src/storage/repositories/documentRepository';
 import { connectSync, wipeCloud } from '../../src/sync/connection';
@@ -6,6 +5,7 @@ import { runSync } from '../../src/sync/runSync';
 import { readSyncState } from '../../src/sync/syncState';
 import { createFakeSyncStore } from '../fakeSyncStore';
 import { addDocument, setPro } from '../support/testRecords';
+import { createConnectedDevice, createDevicePair, syncInOrder, TEST_ACCOUNT, TEST_KEY } from './syncDevices';
 
 async function createSyncedPair(hasChangeFeed = true) {
     const pair = await createDevicePair(createFakeSyncStore({ hasChangeFeed }));

@@ -1,10 +1,10 @@
 import { openURL } from 'expo-linking';
 
-import { createEntitlement, PRO_PRODUCT_ID, requireOffer, toPlan } from './proProduct';
-import { rethrowAsBillingError } from './storeErrors';
 import { type AppStoreTransaction, getAppStoreBillingModule } from '../../../modules/store-billing';
 import type { Entitlement } from '../../domain/records';
 import { type Billing, BillingError } from '../../services/billing';
+import { createEntitlement, PRO_PRODUCT_ID, requireOffer, toPlan } from './proProduct';
+import { rethrowAsBillingError } from './storeErrors';
 
 /** Does not compare `expiresAtMs` with the clock: StoreKit keeps a subscription current during its grace period. */
 function toEntitlement(transaction: AppStoreTransaction | undefined): Entitlement {

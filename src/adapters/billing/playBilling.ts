@@ -1,7 +1,5 @@
 import { openURL } from 'expo-linking';
 
-import { createEntitlement, PRO_PRODUCT_ID, requireOffer, toPlan } from './proProduct';
-import { createBillingError, getNativeErrorCode, rethrowAsBillingError } from './storeErrors';
 import {
     getPlayBillingModule,
     type PlayOffer,
@@ -10,6 +8,8 @@ import {
 } from '../../../modules/store-billing';
 import type { Entitlement } from '../../domain/records';
 import { type Billing, BillingError } from '../../services/billing';
+import { createEntitlement, PRO_PRODUCT_ID, requireOffer, toPlan } from './proProduct';
+import { createBillingError, getNativeErrorCode, rethrowAsBillingError } from './storeErrors';
 
 const PURCHASED_STATE = 1;
 const PENDING_STATE = 2;

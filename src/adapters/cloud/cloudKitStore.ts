@@ -1,6 +1,6 @@
-import { recoverFrom, withStoreErrors } from './providerErrors';
 import type { CloudKitDatabaseModule } from '../../../modules/cloud-storage';
 import { SyncStoreError, type SyncListing, type SyncStore } from '../../services/syncStore';
+import { recoverFrom, withStoreErrors } from './providerErrors';
 
 const ZONE_NAME = 'Validay';
 

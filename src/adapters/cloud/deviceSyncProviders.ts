@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 
+import { getCloudKitDatabaseModule, getDriveAuthorizationModule } from '../../../modules/cloud-storage';
+import type { SyncProviders } from '../../services/syncStore';
 import { createCloudKitStore } from './cloudKitStore';
 import { createDriveStore, requestDriveAccess } from './driveStore';
 import { createWebdavStore } from './webdavStore';
-import { getCloudKitDatabaseModule, getDriveAuthorizationModule } from '../../../modules/cloud-storage';
-import type { SyncProviders } from '../../services/syncStore';
 
 export const deviceSyncProviders: SyncProviders = {
     availableProviders: [Platform.OS === 'ios' ? 'icloud' : 'googleDrive', 'webdav'],

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
-import { fetchWithoutCache, METADATA_TIMEOUT_MS, runWithTimeout } from './transport';
 import type { DriveAuthorizationModule } from '../../../modules/cloud-storage';
 import { SyncStoreError } from '../../services/syncStore';
+import { fetchWithoutCache, METADATA_TIMEOUT_MS, runWithTimeout } from './transport';
 
 export const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 

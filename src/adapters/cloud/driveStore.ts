@@ -1,3 +1,5 @@
+import type { DriveAuthorizationModule } from '../../../modules/cloud-storage';
+import type { SyncListing, SyncStore } from '../../services/syncStore';
 import {
     createFile,
     deleteFile,
@@ -9,8 +11,6 @@ import {
 } from './driveApi';
 import { createDriveClient, DRIVE_SCOPE, type DriveOptions } from './driveClient';
 import { recoverFrom, rethrowAsStoreError, withStoreErrors } from './providerErrors';
-import type { DriveAuthorizationModule } from '../../../modules/cloud-storage';
-import type { SyncListing, SyncStore } from '../../services/syncStore';
 
 const NOT_FOUND = ['404'];
 const PAGE_TOKEN_REJECTED = ['400', '404', '410'];

@@ -1,9 +1,9 @@
 import { base64 } from '@scure/base';
 import { createClient, getPatcher, type WebDAVClient } from 'webdav';
 
+import { SyncStoreError, type SyncAccount, type SyncObject, type SyncStore } from '../../services/syncStore';
 import { recoverFrom, withStoreErrors } from './providerErrors';
 import { fetchWithoutCache, METADATA_TIMEOUT_MS, runWithTimeout, TRANSFER_TIMEOUT_MS } from './transport';
-import { SyncStoreError, type SyncAccount, type SyncObject, type SyncStore } from '../../services/syncStore';
 
 type WebdavAccount = Extract<SyncAccount, { provider: 'webdav' }>;
 

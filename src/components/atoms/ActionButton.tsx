@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { RADII } from '../../theme/metrics';
+import { useColors } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
 import { Tappable } from './Tappable';
-import { RADII } from '../../theme/metrics';
-import { useColors } from '../../theme/theme';
 
 interface ActionButtonProps {
     label: string;

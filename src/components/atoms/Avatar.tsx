@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { getInitials } from '../../domain/people';
 import type { Person } from '../../domain/records';
 import { RADII } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
+import { AppText } from './AppText';
 
 interface AvatarProps {
     person: Pick<Person, 'name' | 'color'>;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
+import { createThemedStyles, useColors } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
 import { Tappable } from './Tappable';
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
-import { createThemedStyles, useColors } from '../../theme/theme';
 
 const CHIP_HEIGHT = 36;
 

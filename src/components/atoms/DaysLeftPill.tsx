@@ -1,7 +1,7 @@
-import { Pill } from './Pill';
 import { type ExpiryBand, getExpiryBand } from '../../domain/expiry';
 import { formatDaysLeft } from '../../domain/labels';
 import type { Tone } from '../../theme/colors';
+import { Pill } from './Pill';
 
 export const BAND_TONES: Record<ExpiryBand, Tone> = {
     expired: 'danger',

@@ -1,8 +1,8 @@
-import type { IconSource } from './Icon';
-import { IconBadge } from './IconBadge';
 import { IdCardIcon, PassportIcon } from '../../assets/brandIcons';
 import { AirplaneIcon, CarIcon, JournalPageIcon, PageIcon } from '../../assets/icons';
 import type { DocumentType } from '../../domain/template';
+import type { IconSource } from './Icon';
+import { IconBadge } from './IconBadge';
 
 export const DOCUMENT_TYPE_ICONS: Record<DocumentType, IconSource> = {
     passport: PassportIcon,

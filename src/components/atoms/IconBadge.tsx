@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Icon, type IconSource } from './Icon';
 import type { Tone } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
+import { Icon, type IconSource } from './Icon';
 
 interface IconBadgeProps {
     icon: IconSource;

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { Icon, type IconSource } from './Icon';
 import { Tappable } from './Tappable';
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 
 export interface IconButtonProps {
     icon: IconSource;

@@ -1,7 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { createThemedStyles, useColors } from '../../theme/theme';
+import { AppText } from './AppText';
 
 /** Fills its parent. */
 export function LoadingView({ message }: { message?: string }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import type { Tone } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
+import { AppText } from './AppText';
 
 export function Pill({ label, tone }: { label: string; tone: Tone }) {
     const { text, fill } = useColors().tones[tone];

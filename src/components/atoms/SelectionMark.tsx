@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
 import { CheckIcon } from '../../assets/icons';
 import { RADII } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/theme';
+import { Icon } from './Icon';
 
 /** Display only: the row that contains it is the checkbox or radio control. */
 export function SelectionMark({ isSelected, role }: { isSelected: boolean; role: 'checkbox' | 'radio' }) {

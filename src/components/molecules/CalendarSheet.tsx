@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
-import { BottomSheet } from './BottomSheet';
 import { type CalendarDate, getLocalDate, getLocalInstant } from '../../domain/calendarDate';
 import { getDeviceDateOrder } from '../../domain/dateFormat';
+import { BottomSheet } from './BottomSheet';
 
 registerTranslation('en', en);
 

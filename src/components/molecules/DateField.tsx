@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { CalendarSheet } from './CalendarSheet';
-import { TextField, type TextFieldProps } from './TextField';
 import { CalendarIcon } from '../../assets/icons';
 import { formatDate, formatDateInput, getDeviceDateOrder } from '../../domain/dateFormat';
 import { type DateOrder, parseDateInput } from '../../domain/dateInput';
 import { IconButton } from '../atoms/IconButton';
+import { CalendarSheet } from './CalendarSheet';
+import { TextField, type TextFieldProps } from './TextField';
 
 const PLACEHOLDERS: Record<DateOrder, string> = { DMY: 'DD/MM/YYYY', MDY: 'MM/DD/YYYY', YMD: 'YYYY/MM/DD' };
 

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BottomSheet } from './BottomSheet';
-import { ListRow } from './ListRow';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 import type { IconSource } from '../atoms/Icon';
 import { IconBadge } from '../atoms/IconBadge';
 import { SelectionMark } from '../atoms/SelectionMark';
+import { BottomSheet } from './BottomSheet';
+import { ListRow } from './ListRow';
 
 /** iOS cannot present a picker or a share sheet until the sheet's native modal is gone. */
 const MODAL_DISMISSAL_DELAY_MS = 100;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TextField } from './TextField';
 import { PlusIcon } from '../../assets/icons';
 import { formatCount } from '../../domain/labels';
 import { normalizeReminderOffsets, parseReminderOffset, validateReminderOffsets } from '../../domain/reminderOffsets';
 import { ChoiceChip } from '../atoms/ChoiceChip';
 import { IconButton } from '../atoms/IconButton';
+import { TextField } from './TextField';
 
 const SUGGESTED_OFFSETS = [365, 270, 180, 90, 60, 30, 14, 7, 1, 0];
 

@@ -7,9 +7,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** Leaves room below the content for the raised tab button and for a field's error text. */
 export const BOTTOM_CLEARANCE = 40;

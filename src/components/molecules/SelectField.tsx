@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { NavArrowDownIcon } from '../../assets/icons';
 import { RADII } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
 import { Tappable } from '../atoms/Tappable';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 interface SelectFieldProps extends FieldFrameProps {
     value: string | undefined;

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { ListRow, type ListRowProps } from './ListRow';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 import type { IconSource } from '../atoms/Icon';
 import { IconBadge } from '../atoms/IconBadge';
 import { Toggle } from '../atoms/Toggle';
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface SettingRowProps extends Omit<ListRowProps, 'leading' | 'titleColor' | 'style'> {
     icon: IconSource;

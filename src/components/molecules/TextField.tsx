@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { PlainInput, type PlainInputProps } from '../atoms/PlainInput';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 export interface TextFieldProps extends FieldFrameProps, PlainInputProps {
     trailing?: ReactNode;

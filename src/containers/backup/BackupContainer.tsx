@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { BackupStatusCard } from './BackupStatusCard';
 import { DatabaseRestoreIcon, KeyIcon, SmartphoneDeviceIcon, WarningTriangleIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { Notice } from '../../components/molecules/Notice';
@@ -14,6 +13,7 @@ import { useCurrentKeyId } from '../../store/recoveryKey';
 import { useAuthorize } from '../../store/useAuthorize';
 import { CreateKeyContainer } from '../recoveryKey/CreateKeyContainer';
 import { RecoveryKeyRow } from '../recoveryKey/RecoveryKeyRow';
+import { BackupStatusCard } from './BackupStatusCard';
 
 interface BackupContainerProps {
     onBack(): void;

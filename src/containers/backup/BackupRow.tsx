@@ -1,7 +1,7 @@
-import { formatBackupDate } from './backupLabels';
 import { ArchiveIcon } from '../../assets/icons';
 import { SettingRow } from '../../components/molecules/SettingRow';
 import { useLastBackup } from '../../store/backup';
+import { formatBackupDate } from './backupLabels';
 
 export function BackupRow({ onOpen }: { onOpen(): void }) {
     const { lastBackup, status } = useLastBackup();

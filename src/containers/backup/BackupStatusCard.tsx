@@ -1,11 +1,11 @@
-import { formatBackupTime } from './backupLabels';
-import { SummaryCard } from './SummaryCard';
 import { ArchiveIcon, ClockRotateRightIcon, KeyIcon, ShieldCheckIcon, WarningTriangleIcon } from '../../assets/icons';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
 import type { BackupReceipt } from '../../storage/settings/backupSettings';
 import { useBackupProgressStore, useLastBackup, usePageCount } from '../../store/backup';
 import { useDocuments } from '../../store/documents';
 import { usePeople } from '../../store/people';
+import { formatBackupTime } from './backupLabels';
+import { SummaryCard } from './SummaryCard';
 
 const HEADINGS = {
     never: { icon: ArchiveIcon, tone: 'accent', title: 'No backup yet' },

@@ -1,6 +1,3 @@
-import { RestoreIntro } from './RestoreIntro';
-import { RestorePreview } from './RestorePreview';
-import { RestoreResult } from './RestoreResult';
 import { DatabaseRestoreIcon, DownloadIcon, HelpCircleIcon, WarningTriangleIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
@@ -8,6 +5,9 @@ import { EmptyState } from '../../components/molecules/EmptyState';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { dismissRestore, useApplyBackup, usePickBackup, useRestoreStep, useUnlockBackup } from '../../store/restore';
 import { EnterKeyContainer } from '../recoveryKey/EnterKeyContainer';
+import { RestoreIntro } from './RestoreIntro';
+import { RestorePreview } from './RestorePreview';
+import { RestoreResult } from './RestoreResult';
 
 const REFUSALS = {
     notBackup: {

@@ -1,8 +1,5 @@
 import { useState } from 'react';
 
-import { formatBackupTime } from './backupLabels';
-import { DeletedItemRow } from './DeletedItemRow';
-import { SummaryCard } from './SummaryCard';
 import { InfoCircleIcon, ShieldCheckIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { DividedCard } from '../../components/atoms/Card';
@@ -11,6 +8,9 @@ import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { Section } from '../../components/molecules/Section';
 import { type DeletedItem, groupRecords } from '../../sync/backup/restorePlan';
 import type { VerifiedBackup } from '../../sync/backup/verifyBackup';
+import { formatBackupTime } from './backupLabels';
+import { DeletedItemRow } from './DeletedItemRow';
+import { SummaryCard } from './SummaryCard';
 
 interface RestorePreviewProps {
     backup: VerifiedBackup;

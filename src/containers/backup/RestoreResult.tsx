@@ -1,10 +1,10 @@
-import { SummaryCard } from './SummaryCard';
 import { BellIcon, CheckIcon, GroupIcon } from '../../assets/icons';
 import { Notice } from '../../components/molecules/Notice';
 import { formatCount } from '../../domain/labels';
 import { FREE_PERSON_LIMIT } from '../../domain/tierLimits';
 import { useReadOnlyPersonIds } from '../../store/people';
 import type { RestoreSummary } from '../../sync/backup/restoreBackup';
+import { SummaryCard } from './SummaryCard';
 
 export function RestoreResult({ summary }: { summary: RestoreSummary }) {
     const readOnlyCount = useReadOnlyPersonIds().size;

@@ -2,7 +2,6 @@ import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STORE } from './billingMessages';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { AppText } from '../../components/atoms/AppText';
 import { Tappable } from '../../components/atoms/Tappable';
@@ -10,6 +9,7 @@ import { MessageDialog } from '../../components/molecules/MessageDialog';
 import { showError } from '../../store/errorStore';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
+import { STORE } from './billingMessages';
 
 const PRIVACY_POLICY = `Validay collects no data. It has no account, no server and no analytics. Your documents stay on this phone unless you share them, back them up or sync them, encrypted, to your own cloud. Payment is handled by ${STORE.name}, which tells the app only about your subscription.`;
 

@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
 
-import { getBillingErrorMessage, NOTHING_TO_RESTORE_MESSAGE } from './billingMessages';
 import { RefreshIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { MessageDialog } from '../../components/molecules/MessageDialog';
@@ -8,6 +7,7 @@ import { SettingRow } from '../../components/molecules/SettingRow';
 import { useRestorePurchases } from '../../store/entitlement';
 import { showSuccess } from '../../store/snackbarStore';
 import { useColors } from '../../theme/theme';
+import { getBillingErrorMessage, NOTHING_TO_RESTORE_MESSAGE } from './billingMessages';
 
 export function RestorePurchasesRow() {
     const colors = useColors();

@@ -2,6 +2,15 @@ import { type ComponentProps, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { HourglassIcon, InfoCircleIcon, WarningCircleIcon } from '../../assets/icons';
+import { ActionButton } from '../../components/atoms/ActionButton';
+import { AppText } from '../../components/atoms/AppText';
+import { Notice } from '../../components/molecules/Notice';
+import { ScreenLayout } from '../../components/molecules/ScreenLayout';
+import { FREE_PERSON_LIMIT } from '../../domain/tierLimits';
+import { BillingError } from '../../services/billing';
+import { usePlan, useRestorePurchases, useSubscribe } from '../../store/entitlement';
+import type { UpgradeReason } from '../../types/routes/people';
 import {
     formatPlanPrice,
     formatRenewalTerms,
@@ -12,15 +21,6 @@ import {
 } from './billingMessages';
 import { LegalLinks } from './LegalLinks';
 import { ProOverview } from './ProOverview';
-import { HourglassIcon, InfoCircleIcon, WarningCircleIcon } from '../../assets/icons';
-import { ActionButton } from '../../components/atoms/ActionButton';
-import { AppText } from '../../components/atoms/AppText';
-import { Notice } from '../../components/molecules/Notice';
-import { ScreenLayout } from '../../components/molecules/ScreenLayout';
-import { FREE_PERSON_LIMIT } from '../../domain/tierLimits';
-import { BillingError } from '../../services/billing';
-import { usePlan, useRestorePurchases, useSubscribe } from '../../store/entitlement';
-import type { UpgradeReason } from '../../types/routes/people';
 
 const HEADLINES: Record<UpgradeReason | 'default', ComponentProps<typeof ProOverview>> = {
     default: { title: 'Go further with Pro', message: 'Your whole family, on every device.' },

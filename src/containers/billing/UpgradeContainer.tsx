@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { ProOverview } from './ProOverview';
-import { SubscriptionOffer } from './SubscriptionOffer';
 import { OpenNewWindowIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { useEntitlement, useOpenSubscriptionSettings } from '../../store/entitlement';
 import { showSuccess } from '../../store/snackbarStore';
 import type { UpgradeReason } from '../../types/routes/people';
+import { ProOverview } from './ProOverview';
+import { SubscriptionOffer } from './SubscriptionOffer';
 
 interface UpgradeContainerProps {
     reason: UpgradeReason | undefined;

@@ -3,7 +3,6 @@ import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 
-import { Scanner } from './Scanner';
 import { CameraIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { EmptyState } from '../../components/molecules/EmptyState';
@@ -13,6 +12,7 @@ import { usePickPhotos } from '../../store/draft/draftPages';
 import { showError } from '../../store/errorStore';
 import { useForegroundListener } from '../../store/useForegroundListener';
 import type { StepProps } from '../editor/steps/StepLayout';
+import { Scanner } from './Scanner';
 
 const DENIED_TEXT = {
     title: 'Camera access is off',

@@ -6,8 +6,6 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScannerControls } from './ScannerControls';
-import { ScannerOverlay } from './ScannerOverlay';
 import { FlashIcon, FlashOffIcon, NavArrowLeftIcon, XmarkIcon } from '../../assets/icons';
 import { AppText } from '../../components/atoms/AppText';
 import { IconButton } from '../../components/atoms/IconButton';
@@ -21,6 +19,8 @@ import { useOperationContext } from '../../store/session';
 import { getTemplate } from '../../templates/lookup';
 import { useColors } from '../../theme/theme';
 import type { StepProps } from '../editor/steps/StepLayout';
+import { ScannerControls } from './ScannerControls';
+import { ScannerOverlay } from './ScannerOverlay';
 
 interface ScannerProps extends StepProps {
     scans: CombinedScans;

@@ -1,12 +1,5 @@
 import { useState } from 'react';
 
-import { DocumentCover } from './DocumentCover';
-import { FieldList } from './FieldList';
-import { PageCarousel } from './PageCarousel';
-import { RenewalHistory } from './RenewalHistory';
-import { RoundActions } from './RoundActions';
-import { StatusCard } from './StatusCard';
-import { type DocumentActionCallbacks, useDocumentActions } from './useDocumentActions';
 import { AirplaneIcon, InfoCircleIcon, MoreHorizIcon, WarningTriangleIcon } from '../../assets/icons';
 import { ConfirmDialog } from '../../components/molecules/MessageDialog';
 import { Notice } from '../../components/molecules/Notice';
@@ -23,6 +16,13 @@ import { useReadOnlyPersonIds } from '../../store/people';
 import { useToday } from '../../store/todayStore';
 import { getTemplate } from '../../templates/lookup';
 import { ReadOnlyNotice } from '../shared/ReadOnlyNotice';
+import { DocumentCover } from './DocumentCover';
+import { FieldList } from './FieldList';
+import { PageCarousel } from './PageCarousel';
+import { RenewalHistory } from './RenewalHistory';
+import { RoundActions } from './RoundActions';
+import { StatusCard } from './StatusCard';
+import { type DocumentActionCallbacks, useDocumentActions } from './useDocumentActions';
 
 export interface DocumentDetailCallbacks extends DocumentActionCallbacks {
     onBack(): void;

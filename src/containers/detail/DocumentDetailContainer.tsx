@@ -1,10 +1,10 @@
-import { DocumentDetail, type DocumentDetailCallbacks } from './DocumentDetail';
 import { TrashIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { useDocument } from '../../store/documents';
 import { usePerson } from '../../store/people';
+import { DocumentDetail, type DocumentDetailCallbacks } from './DocumentDetail';
 
 export function DocumentDetailContainer({
     documentId,

@@ -1,7 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 
-import { StatusLine } from './StatusLine';
 import { BellIcon, BellOffIcon } from '../../assets/icons';
 import { getLocalDate } from '../../domain/calendarDate';
 import { formatDate, formatTime } from '../../domain/dateFormat';
@@ -13,6 +12,7 @@ import { showError } from '../../store/errorStore';
 import { useReminderStatus, useRequestReminderPermission } from '../../store/reminders';
 import { showSuccess } from '../../store/snackbarStore';
 import { useForegroundListener } from '../../store/useForegroundListener';
+import { StatusLine } from './StatusLine';
 
 /** Says when the next reminder fires, or why none will. */
 export function ReminderLine({ document, isReadOnly }: { document: IdentityDocument; isReadOnly: boolean }) {

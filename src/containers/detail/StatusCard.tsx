@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ReminderLine } from './ReminderLine';
-import { StatusLine } from './StatusLine';
 import { RefreshDoubleIcon } from '../../assets/icons';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
@@ -15,6 +13,8 @@ import type { DocumentStatus, IdentityDocument } from '../../domain/records';
 import { useToday } from '../../store/todayStore';
 import type { Tone } from '../../theme/colors';
 import { useColors } from '../../theme/theme';
+import { ReminderLine } from './ReminderLine';
+import { StatusLine } from './StatusLine';
 
 function formatHeadline(daysLeft: number | null): string {
     if (daysLeft === null) return 'Does not expire';

@@ -1,4 +1,3 @@
-import type { RoundAction } from './RoundActions';
 import {
     ArchiveIcon,
     BadgeCheckIcon,
@@ -17,6 +16,7 @@ import type { DocumentStatus, IdentityDocument } from '../../domain/records';
 import { useExportCalendar } from '../../store/calendar';
 import { useSetDocumentStatus } from '../../store/documents';
 import { showSuccess } from '../../store/snackbarStore';
+import type { RoundAction } from './RoundActions';
 
 export interface DocumentActionCallbacks {
     onEdit(): void;

@@ -2,7 +2,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
-import { DocumentRow } from './DocumentRow';
 import { AppText } from '../../components/atoms/AppText';
 import { Avatar } from '../../components/atoms/Avatar';
 import { Divider } from '../../components/atoms/Card';
@@ -12,6 +11,7 @@ import { formatCount } from '../../domain/labels';
 import type { Person } from '../../domain/records';
 import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { DocumentRow } from './DocumentRow';
 
 function PersonHeader({ person, documentCount }: { person: Person; documentCount: number }) {
     const styles = useStyles();

@@ -1,6 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { DocumentNumberLine, getUnmaskedSuffix } from './DocumentNumberLine';
 import { AppText } from '../../components/atoms/AppText';
 import { BAND_TONES } from '../../components/atoms/DaysLeftPill';
 import { DocumentTypeIcon } from '../../components/atoms/DocumentTypeIcon';
@@ -15,6 +14,7 @@ import type { IdentityDocument } from '../../domain/records';
 import { useToday } from '../../store/todayStore';
 import { getTemplate } from '../../templates/lookup';
 import type { Tone } from '../../theme/colors';
+import { DocumentNumberLine, getUnmaskedSuffix } from './DocumentNumberLine';
 
 /** Above this font scale the status moves below the title, which would otherwise break inside words. */
 const MAX_INLINE_FONT_SCALE = 1.3;

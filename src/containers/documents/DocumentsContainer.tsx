@@ -2,8 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DocumentList } from './DocumentList';
-import { FilterBar } from './FilterBar';
 import { ArchiveIcon, PlusIcon, SearchIcon } from '../../assets/icons';
 import { DocumentsIllustration } from '../../assets/illustrations/DocumentsIllustration';
 import { ActionButton } from '../../components/atoms/ActionButton';
@@ -21,6 +19,8 @@ import { usePeople } from '../../store/people';
 import { useToday } from '../../store/todayStore';
 import { getTemplate } from '../../templates/lookup';
 import { SCREEN_MARGIN } from '../../theme/metrics';
+import { DocumentList } from './DocumentList';
+import { FilterBar } from './FilterBar';
 
 const INITIAL_FILTER: DocumentFilter = { query: '', docType: null, status: null };
 

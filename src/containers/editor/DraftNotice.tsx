@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { describeDraft } from './describeDraft';
 import { PageEditIcon } from '../../assets/icons';
 import { ConfirmDialog } from '../../components/molecules/MessageDialog';
 import { Notice } from '../../components/molecules/Notice';
 import { discardDraft, useDraftStore } from '../../store/draft/draftStore';
+import { describeDraft } from './describeDraft';
 
 export function DraftNotice({ onResume }: { onResume(): void }) {
     const description = useDraftStore(({ draft }) => (draft?.hasChanges ? describeDraft(draft) : null));

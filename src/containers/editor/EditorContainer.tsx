@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { describeDraft } from './describeDraft';
-import { EditorFlow, type EditorNavigation } from './EditorFlow';
 import { PageEditIcon, WarningTriangleIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { LoadingView } from '../../components/atoms/LoadingView';
@@ -11,6 +9,8 @@ import { type Draft, type DraftRequest, isDraftOfRequest } from '../../domain/dr
 import { getUserMessage } from '../../domain/errors';
 import { useStartDraft } from '../../store/draft/draftSession';
 import { getDraft, useDraftStore } from '../../store/draft/draftStore';
+import { describeDraft } from './describeDraft';
+import { EditorFlow, type EditorNavigation } from './EditorFlow';
 
 interface EditorContainerProps extends EditorNavigation {
     /** Null continues the current draft. */

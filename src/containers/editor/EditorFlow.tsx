@@ -2,8 +2,6 @@ import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { EditorStep } from './EditorStep';
-import type { Detour } from './steps/StepLayout';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { MessageDialog } from '../../components/molecules/MessageDialog';
 import { type Draft, getPreviousStep } from '../../domain/draft';
@@ -11,6 +9,8 @@ import { useSaveDraft } from '../../store/draft/draftSession';
 import { discardDraft, updateDraft, useDraftStore } from '../../store/draft/draftStore';
 import { useRequestReminderPermission } from '../../store/reminders';
 import { showSuccess } from '../../store/snackbarStore';
+import { EditorStep } from './EditorStep';
+import type { Detour } from './steps/StepLayout';
 
 const SUCCESS_MESSAGES = {
     add: 'Document saved',

@@ -1,11 +1,3 @@
-import { ReviewStep } from './review/ReviewStep';
-import { MethodStep } from './steps/MethodStep';
-import { PersonStep } from './steps/PersonStep';
-import { ReadingStep } from './steps/ReadingStep';
-import type { Detour, StepProps } from './steps/StepLayout';
-import { TemplateStep } from './steps/TemplateStep';
-import { usePageProgress } from './usePageProgress';
-import { findDraftPerson, useCombinedScans } from './useResolvedDraft';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import type { Draft, DraftStep } from '../../domain/draft';
 import type { DraftDetails } from '../../operations/draftStorage';
@@ -16,6 +8,14 @@ import { useOperationContext } from '../../store/session';
 import type { TemplateChoice } from '../../templates/templateSearch';
 import { CameraStep } from '../capture/CameraStep';
 import { CountryList } from '../shared/CountryList';
+import { ReviewStep } from './review/ReviewStep';
+import { MethodStep } from './steps/MethodStep';
+import { PersonStep } from './steps/PersonStep';
+import { ReadingStep } from './steps/ReadingStep';
+import type { Detour, StepProps } from './steps/StepLayout';
+import { TemplateStep } from './steps/TemplateStep';
+import { usePageProgress } from './usePageProgress';
+import { findDraftPerson, useCombinedScans } from './useResolvedDraft';
 
 interface EditorStepProps extends StepProps {
     detour: Detour | null;

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { EditableBox } from './EditableBox';
-import { MaskedPage } from './MaskedPage';
-import type { DraftPage } from './useExportDraft';
 import { applyDrag, type BoxSelection, findBoxIndex, type Point } from '../../domain/export/boxEditing';
 import type { Frame } from '../../domain/image';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { EditableBox } from './EditableBox';
+import { MaskedPage } from './MaskedPage';
+import type { DraftPage } from './useExportDraft';
 
 /** Keeps the handles of a box at the page's edge inside the gesture's area. */
 const CANVAS_PADDING = 16;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ExportDraft } from './useExportDraft';
 import { ShareIosIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { AppText } from '../../components/atoms/AppText';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { formatCount } from '../../domain/labels';
+import type { ExportDraft } from './useExportDraft';
 
 interface ExportFooterProps {
     draft: ExportDraft;

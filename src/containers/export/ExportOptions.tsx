@@ -1,11 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ExportFooter } from './ExportFooter';
-import { OmittedFieldsNotice } from './OmittedFieldsNotice';
-import { PreviewCard } from './PreviewCard';
-import { FieldSelectionSheet, PageSelectionSheet } from './SelectionSheets';
-import type { ExportDraft } from './useExportDraft';
 import {
     ClockIcon,
     DropletIcon,
@@ -22,6 +17,11 @@ import { MAX_PURPOSE_LENGTH } from '../../domain/export/pdfContent';
 import { formatCount } from '../../domain/labels';
 import { useSharePdf } from '../../store/pdfExport';
 import { DiscardGuard } from '../shared/DiscardGuard';
+import { ExportFooter } from './ExportFooter';
+import { OmittedFieldsNotice } from './OmittedFieldsNotice';
+import { PreviewCard } from './PreviewCard';
+import { FieldSelectionSheet, PageSelectionSheet } from './SelectionSheets';
+import type { ExportDraft } from './useExportDraft';
 
 interface ExportOptionsProps {
     documentId: string;

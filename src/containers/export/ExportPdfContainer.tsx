@@ -1,10 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ExportOptions } from './ExportOptions';
-import { FullPreview } from './FullPreview';
-import { PageReview } from './PageReview';
-import { useExportDraft } from './useExportDraft';
 import { WarningTriangleIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { LoadingView } from '../../components/atoms/LoadingView';
@@ -13,6 +9,10 @@ import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import type { IdentityDocument, Page } from '../../domain/records';
 import { useDocument } from '../../store/documents';
 import { usePages } from '../../store/pages';
+import { ExportOptions } from './ExportOptions';
+import { FullPreview } from './FullPreview';
+import { PageReview } from './PageReview';
+import { useExportDraft } from './useExportDraft';
 
 type ExportStep = { name: 'options' } | { name: 'preview' } | { name: 'review'; pageId: string };
 

@@ -1,11 +1,11 @@
 import { FlatList, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { layoutDraftSheets, SheetPreview } from './SheetPreview';
-import type { ExportDraft } from './useExportDraft';
 import { AppText } from '../../components/atoms/AppText';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { useColors } from '../../theme/theme';
+import { layoutDraftSheets, SheetPreview } from './SheetPreview';
+import type { ExportDraft } from './useExportDraft';
 
 const SHEET_GAP = 12;
 

@@ -1,13 +1,13 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Rect, Text } from 'react-native-svg';
 
-import type { DraftPage } from './useExportDraft';
 import type { ImageSize } from '../../domain/export/geometry';
 import { layoutWatermark, PDF_COLORS, WATERMARK_OPACITY } from '../../domain/export/pdfLayout';
 import type { Frame } from '../../domain/image';
 import { useColors } from '../../theme/theme';
 import { TEXT_STYLES } from '../../theme/typography';
 import { PageImage } from '../shared/PageImage';
+import type { DraftPage } from './useExportDraft';
 
 interface PageOverlayProps {
     size: ImageSize;

@@ -1,7 +1,7 @@
-import type { ExportDraft } from './useExportDraft';
 import { EyeIcon } from '../../assets/icons';
 import { Notice } from '../../components/molecules/Notice';
 import { formatList } from '../../domain/labels';
+import type { ExportDraft } from './useExportDraft';
 
 interface OmittedFieldsNoticeProps {
     draft: ExportDraft;

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BoxEditor } from './BoxEditor';
-import { PageStrip } from './PageStrip';
-import { ReviewNotice } from './ReviewNotice';
-import type { DraftPage, ExportDraft } from './useExportDraft';
 import { CheckIcon, PlusIcon, TrashIcon, UndoIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { ConfirmDialog } from '../../components/molecules/MessageDialog';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { addCenteredBox, type BoxSelection } from '../../domain/export/boxEditing';
+import { BoxEditor } from './BoxEditor';
+import { PageStrip } from './PageStrip';
+import { ReviewNotice } from './ReviewNotice';
+import type { DraftPage, ExportDraft } from './useExportDraft';
 
 interface PageReviewProps {
     draft: ExportDraft;

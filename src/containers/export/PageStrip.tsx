@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import type { DraftPage } from './useExportDraft';
 import { CheckIcon } from '../../assets/icons';
 import { AppText } from '../../components/atoms/AppText';
 import { Icon } from '../../components/atoms/Icon';
 import { Tappable } from '../../components/atoms/Tappable';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/theme';
+import type { DraftPage } from './useExportDraft';
 
 interface PageStripProps {
     pages: DraftPage[];

@@ -1,12 +1,12 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { SheetPreview } from './SheetPreview';
-import type { ExportDraft } from './useExportDraft';
 import { ExpandIcon } from '../../assets/icons';
 import { Icon } from '../../components/atoms/Icon';
 import { Tappable } from '../../components/atoms/Tappable';
 import { RADII } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { SheetPreview } from './SheetPreview';
+import type { ExportDraft } from './useExportDraft';
 
 const MAX_SHEET_WIDTH = 264;
 

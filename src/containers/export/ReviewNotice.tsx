@@ -1,7 +1,7 @@
-import type { DraftPage } from './useExportDraft';
 import { SearchIcon, SparksIcon, WarningTriangleIcon } from '../../assets/icons';
 import { Notice } from '../../components/molecules/Notice';
 import { formatCount } from '../../domain/labels';
+import type { DraftPage } from './useExportDraft';
 
 /** What recognition found on `page`, and what the user still has to look for. */
 export function ReviewNotice({ page }: { page: DraftPage }) {

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import type { ExportDraft } from './useExportDraft';
 import { SelectionMark } from '../../components/atoms/SelectionMark';
 import { BottomSheet } from '../../components/molecules/BottomSheet';
 import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
 import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { PageImage } from '../shared/PageImage';
+import type { ExportDraft } from './useExportDraft';
 
 interface SelectionSheetProps {
     draft: ExportDraft;

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ShareLogCard } from './ShareLogCard';
 import { ShieldCheckIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { AppText } from '../../components/atoms/AppText';
@@ -13,6 +12,7 @@ import { listShareLogRows } from '../../domain/shareLog';
 import { useShareLog } from '../../store/sharing';
 import { useToday } from '../../store/todayStore';
 import { SCREEN_MARGIN } from '../../theme/metrics';
+import { ShareLogCard } from './ShareLogCard';
 
 interface ShareLogContainerProps {
     /** Limits the log to one document. */

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MaskedPage, PageOverlay } from './MaskedPage';
-import type { DraftPage, ExportDraft } from './useExportDraft';
 import { AppText } from '../../components/atoms/AppText';
 import {
     layoutSheets,
@@ -12,6 +10,8 @@ import {
 } from '../../domain/export/pdfLayout';
 import { getDeviceSheetSize } from '../../store/pdfExport';
 import type { TextVariant } from '../../theme/typography';
+import { MaskedPage, PageOverlay } from './MaskedPage';
+import type { DraftPage, ExportDraft } from './useExportDraft';
 
 const { margin, blockGap, columnGap, lineHeight, captionSize, valueSize, titleSize } = PDF_METRICS;
 

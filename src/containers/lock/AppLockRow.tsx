@@ -1,7 +1,7 @@
-import { useLockSwitch } from './useLockSwitch';
 import { SwitchRow } from '../../components/molecules/SettingRow';
 import { lockEnabledSetting } from '../../storage/settings/lockSettings';
 import { useSetting } from '../../store/settings';
+import { useLockSwitch } from './useLockSwitch';
 
 export function AppLockRow() {
     const isLockEnabled = useSetting(lockEnabledSetting);

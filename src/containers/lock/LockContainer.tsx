@@ -2,7 +2,6 @@ import { openSettings } from 'expo-linking';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 
-import { describeLockMethod } from './lockMethods';
 import { RadarIcon } from '../../assets/brandIcons';
 import { InfoCircleIcon, WarningCircleIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
@@ -17,6 +16,7 @@ import { authenticateOwner, useAuthenticationMethod } from '../../store/lock';
 import { useOperationContext } from '../../store/session';
 import { useForegroundListener } from '../../store/useForegroundListener';
 import { useColors } from '../../theme/theme';
+import { describeLockMethod } from './lockMethods';
 
 export function LockContainer() {
     const { services, reportError } = useOperationContext();

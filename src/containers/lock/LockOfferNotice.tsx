@@ -1,7 +1,7 @@
-import { useLockSwitch } from './useLockSwitch';
 import { Notice } from '../../components/molecules/Notice';
 import { lockEnabledSetting, lockOfferAnsweredSetting } from '../../storage/settings/lockSettings';
 import { useSaveSetting, useSetting } from '../../store/settings';
+import { useLockSwitch } from './useLockSwitch';
 
 /** Radar renders it only while documents exist. */
 export function LockOfferNotice() {

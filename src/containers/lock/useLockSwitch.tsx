@@ -1,7 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 
-import { describeLockMethod } from './lockMethods';
 import { ConfirmDialog } from '../../components/molecules/MessageDialog';
 import { setLockEnabled } from '../../operations/setLockEnabled';
 import { useServices } from '../../services/useServices';
@@ -11,6 +10,7 @@ import { useAuthenticationMethod } from '../../store/lock';
 import { showSuccess } from '../../store/snackbarStore';
 import { confirmOwner } from '../../store/useAuthorize';
 import { useOperation } from '../../store/useOperation';
+import { describeLockMethod } from './lockMethods';
 
 /** The caller renders `dialog`, which explains a missing device passcode. */
 export function useLockSwitch() {

@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
 
-import { FreePlanNotice } from './FreePlanNotice';
-import { PersonCard } from './PersonCard';
 import { PlusIcon, UserPlusIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
@@ -11,6 +9,8 @@ import { useEntitlement } from '../../store/entitlement';
 import { useCanAddPerson, usePeople, useReadOnlyPersonIds } from '../../store/people';
 import { useToday } from '../../store/todayStore';
 import type { UpgradeReason } from '../../types/routes/people';
+import { FreePlanNotice } from './FreePlanNotice';
+import { PersonCard } from './PersonCard';
 
 interface PeopleContainerProps {
     onOpenPerson(personId: string): void;

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatPersonSummary } from './personLabels';
 import { LockIcon, NavArrowRightIcon } from '../../assets/icons';
 import { AppText } from '../../components/atoms/AppText';
 import { Avatar } from '../../components/atoms/Avatar';
@@ -16,6 +15,7 @@ import type { Person } from '../../domain/records';
 import { FREE_PERSON_LIMIT } from '../../domain/tierLimits';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
+import { formatPersonSummary } from './personLabels';
 
 interface PersonCardProps {
     person: Person;

@@ -1,8 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { DeletePersonButton } from './DeletePersonButton';
-import { PersonDocuments } from './PersonDocuments';
-import { formatPersonSummary } from './personLabels';
 import { EditPencilIcon, PlusIcon, UserIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { AppText } from '../../components/atoms/AppText';
@@ -14,6 +11,9 @@ import { isUnnamedSelf } from '../../domain/people';
 import { useDocuments } from '../../store/documents';
 import { usePerson, useReadOnlyPersonIds } from '../../store/people';
 import { ReadOnlyNotice } from '../shared/ReadOnlyNotice';
+import { DeletePersonButton } from './DeletePersonButton';
+import { PersonDocuments } from './PersonDocuments';
+import { formatPersonSummary } from './personLabels';
 
 interface PersonDetailContainerProps {
     personId: string;

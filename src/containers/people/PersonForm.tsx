@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ColorPicker } from './ColorPicker';
 import { UserIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { Avatar } from '../../components/atoms/Avatar';
@@ -18,6 +17,7 @@ import { useSavePerson } from '../../store/people';
 import { showSuccess } from '../../store/snackbarStore';
 import { useColors } from '../../theme/theme';
 import { DiscardGuard } from '../shared/DiscardGuard';
+import { ColorPicker } from './ColorPicker';
 
 const AVATAR_SIZE = 88;
 const SELECTABLE_RELATIONS = RELATIONS.filter((relation) => relation !== 'self');

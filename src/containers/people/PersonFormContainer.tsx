@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { PersonForm } from './PersonForm';
 import { PERSON_COLORS } from '../../domain/people';
 import type { Person } from '../../domain/records';
 import type { PersonInput } from '../../operations/savePerson';
 import { useServices } from '../../services/useServices';
 import { useCanAddPerson, usePeople, usePerson } from '../../store/people';
+import { PersonForm } from './PersonForm';
 
 interface PersonFormContainerProps {
     personId: string | undefined;

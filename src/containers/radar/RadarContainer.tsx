@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { RadarList } from './RadarList';
 import { ShieldCheckIcon, SuitcaseIcon } from '../../assets/icons';
 import { DocumentsIllustration } from '../../assets/illustrations/DocumentsIllustration';
 import { ActionButton } from '../../components/atoms/ActionButton';
@@ -17,6 +16,7 @@ import { DraftNotice } from '../editor/DraftNotice';
 import { LockOfferNotice } from '../lock/LockOfferNotice';
 import { ReminderNotice } from '../reminders/ReminderNotice';
 import { SyncNotices } from '../sync/SyncNotices';
+import { RadarList } from './RadarList';
 
 interface RadarContainerProps {
     onOpenDocument(documentId: string): void;

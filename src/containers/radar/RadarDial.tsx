@@ -1,7 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { type DialMarker, getBandRadii, layOutDial, MARKER_SIZE } from './dialLayout';
 import { AppText } from '../../components/atoms/AppText';
 import { Avatar } from '../../components/atoms/Avatar';
 import { BAND_TONES } from '../../components/atoms/DaysLeftPill';
@@ -11,6 +10,7 @@ import { BAND_LABELS, formatDaysLeft, formatOwnedTitle } from '../../domain/labe
 import type { Radar } from '../../domain/radar';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/theme';
+import { type DialMarker, getBandRadii, layOutDial, MARKER_SIZE } from './dialLayout';
 
 const MAX_DIAL_RADIUS = 200;
 const OUTERMOST_FIRST = [...EXPIRY_BANDS].reverse();

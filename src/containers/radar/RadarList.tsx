@@ -2,11 +2,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AllClearCard } from './AllClearCard';
-import { AttentionCard } from './AttentionCard';
-import { BandHeader } from './BandHeader';
-import { RadarChip } from './RadarChip';
-import { RadarDial } from './RadarDial';
 import { SuitcaseIcon } from '../../assets/icons';
 import { Card } from '../../components/atoms/Card';
 import { IconBadge } from '../../components/atoms/IconBadge';
@@ -15,6 +10,11 @@ import { BOTTOM_CLEARANCE } from '../../components/molecules/ScreenLayout';
 import type { ExpiryBand } from '../../domain/expiry';
 import type { ExpiringDocument, Radar } from '../../domain/radar';
 import { SCREEN_MARGIN } from '../../theme/metrics';
+import { AllClearCard } from './AllClearCard';
+import { AttentionCard } from './AttentionCard';
+import { BandHeader } from './BandHeader';
+import { RadarChip } from './RadarChip';
+import { RadarDial } from './RadarDial';
 
 type RadarRow =
     { type: 'header'; key: ExpiryBand; documentCount: number } | { type: 'chip'; key: string; entry: ExpiringDocument };

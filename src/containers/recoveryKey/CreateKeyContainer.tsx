@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { ConfirmKeyStep } from './ConfirmKeyStep';
-import { RecoveryKeyCard } from './RecoveryKeyCard';
 import { KeyIcon, WarningTriangleIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { Notice } from '../../components/molecules/Notice';
@@ -10,6 +8,8 @@ import { StepIntro } from '../../components/molecules/StepIntro';
 import { useServices } from '../../services/useServices';
 import { getUnconfirmedKey, useSetCurrentKey } from '../../store/recoveryKey';
 import type { RecoveryKey } from '../../sync/keys/recoveryKey';
+import { ConfirmKeyStep } from './ConfirmKeyStep';
+import { RecoveryKeyCard } from './RecoveryKeyCard';
 
 interface CreateKeyContainerProps {
     onBack(): void;

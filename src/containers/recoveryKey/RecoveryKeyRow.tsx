@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { RecoveryKeyCard } from './RecoveryKeyCard';
 import { KeyIcon } from '../../assets/icons';
 import { AppText } from '../../components/atoms/AppText';
 import { BottomSheet } from '../../components/molecules/BottomSheet';
 import { SettingRow } from '../../components/molecules/SettingRow';
 import { useCurrentKeyId, useRevealKey } from '../../store/recoveryKey';
+import { RecoveryKeyCard } from './RecoveryKeyCard';
 
 /** Shows the current key after authentication. It renders nothing until a key exists. */
 export function RecoveryKeyRow() {

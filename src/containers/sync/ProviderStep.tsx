@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { PROVIDER_LABELS } from './syncLabels';
 import { ShieldCheckIcon } from '../../assets/icons';
 import { SyncIllustration } from '../../assets/illustrations/SyncIllustration';
 import { ActionButton } from '../../components/atoms/ActionButton';
@@ -14,6 +13,7 @@ import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { StepIntro } from '../../components/molecules/StepIntro';
 import type { SyncAccount } from '../../services/syncStore';
 import { useServices } from '../../services/useServices';
+import { PROVIDER_LABELS } from './syncLabels';
 
 interface ProviderStepProps {
     initialProvider?: SyncAccount['provider'];

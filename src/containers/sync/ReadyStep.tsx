@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { SetupErrorDialog } from './SetupErrorDialog';
-import { PROVIDER_LABELS } from './syncLabels';
 import { KeyIcon, MultiplePagesIcon } from '../../assets/icons';
 import { SyncIllustration } from '../../assets/illustrations/SyncIllustration';
 import { ActionButton } from '../../components/atoms/ActionButton';
@@ -18,6 +16,8 @@ import { showSuccess } from '../../store/snackbarStore';
 import { useConnectSync } from '../../store/syncSetup';
 import { useAuthorize } from '../../store/useAuthorize';
 import type { RecoveryKey } from '../../sync/keys/recoveryKey';
+import { SetupErrorDialog } from './SetupErrorDialog';
+import { PROVIDER_LABELS } from './syncLabels';
 
 interface ReadyStepProps {
     account: SyncAccount;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatSyncTime } from './syncLabels';
 import { MultiplePagesIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { AppText } from '../../components/atoms/AppText';
@@ -20,6 +19,7 @@ import { showSuccess } from '../../store/snackbarStore';
 import { useToday } from '../../store/todayStore';
 import { useOperation } from '../../store/useOperation';
 import { getTemplate } from '../../templates/lookup';
+import { formatSyncTime } from './syncLabels';
 
 interface RenewalConflictNoticeProps {
     /** Documents that replace the same document. */

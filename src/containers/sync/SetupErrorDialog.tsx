@@ -1,9 +1,9 @@
-import { getErrorText } from './syncLabels';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { MessageDialog } from '../../components/molecules/MessageDialog';
 import { getUserMessage } from '../../domain/errors';
 import type { SyncAccount } from '../../services/syncStore';
 import { getSyncErrorCode } from '../../sync/syncErrors';
+import { getErrorText } from './syncLabels';
 
 interface SetupErrorDialogProps {
     error: unknown;

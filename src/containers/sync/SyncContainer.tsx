@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { GenerationChangedContainer } from './GenerationChangedContainer';
-import { SyncSetupContainer } from './SyncSetupContainer';
-import { SyncStatusContainer } from './SyncStatusContainer';
 import { useServices } from '../../services/useServices';
 import { useEntitlement } from '../../store/entitlement';
 import { useSyncState } from '../../store/sync';
 import { prefillWebDavInput } from '../../store/syncSetup';
+import { GenerationChangedContainer } from './GenerationChangedContainer';
+import { SyncSetupContainer } from './SyncSetupContainer';
+import { SyncStatusContainer } from './SyncStatusContainer';
 
 export function SyncContainer({ onBack, onUpgrade }: { onBack(): void; onUpgrade(): void }) {
     const services = useServices();

@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
 
-import { RenewalConflictNotice } from './RenewalConflictNotice';
-import { getErrorText } from './syncLabels';
 import { CloudXmarkIcon, UndoIcon } from '../../assets/icons';
 import { Notice } from '../../components/molecules/Notice';
 import { formatList } from '../../domain/labels';
@@ -11,6 +9,8 @@ import { useDocuments } from '../../store/documents';
 import { useEntitlement } from '../../store/entitlement';
 import { usePeople } from '../../store/people';
 import { useSaveSetting, useSetting } from '../../store/settings';
+import { RenewalConflictNotice } from './RenewalConflictNotice';
+import { getErrorText } from './syncLabels';
 
 /** A retry resolves these without the user, so only Settings shows them. */
 const TRANSIENT_ERRORS: SyncErrorCode[] = ['offline', 'unavailable'];

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { formatPendingChanges, formatSyncTime, PROVIDER_LABELS } from './syncLabels';
-import { TurnOffSyncDialog } from './TurnOffSyncDialog';
 import { CloudCheckIcon, CloudSyncIcon, CloudXmarkIcon, HourglassIcon } from '../../assets/icons';
 import { AppText } from '../../components/atoms/AppText';
 import { SettingRow, SwitchRow } from '../../components/molecules/SettingRow';
@@ -10,6 +8,8 @@ import { useIsSyncRunning, useSyncState } from '../../store/sync';
 import { useToday } from '../../store/todayStore';
 import { SYNC_ERROR_TEXTS } from '../../sync/syncErrors';
 import { useColors } from '../../theme/theme';
+import { formatPendingChanges, formatSyncTime, PROVIDER_LABELS } from './syncLabels';
+import { TurnOffSyncDialog } from './TurnOffSyncDialog';
 
 function ErrorHint({ text }: { text: string }) {
     return (

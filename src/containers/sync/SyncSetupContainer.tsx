@@ -1,9 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 
-import { ProviderStep } from './ProviderStep';
-import { ReadyStep } from './ReadyStep';
-import { SetupErrorDialog } from './SetupErrorDialog';
-import { WebDavStep } from './WebDavStep';
 import { HelpCircleIcon } from '../../assets/icons';
 import { Notice } from '../../components/molecules/Notice';
 import type { SyncAccount } from '../../services/syncStore';
@@ -12,6 +8,10 @@ import { resetSyncSetup, useInspectAccount, useSyncSetupStore } from '../../stor
 import type { RecoveryKey } from '../../sync/keys/recoveryKey';
 import { CreateKeyContainer } from '../recoveryKey/CreateKeyContainer';
 import { EnterKeyContainer } from '../recoveryKey/EnterKeyContainer';
+import { ProviderStep } from './ProviderStep';
+import { ReadyStep } from './ReadyStep';
+import { SetupErrorDialog } from './SetupErrorDialog';
+import { WebDavStep } from './WebDavStep';
 
 /** The steps are provider, WebDAV login, recovery key and confirmation. It skips those that do not apply. */
 export function SyncSetupContainer({ onBack, onConnected }: { onBack(): void; onConnected(): void }) {

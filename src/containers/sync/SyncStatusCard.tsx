@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatPendingChanges, formatSyncTime, getErrorText } from './syncLabels';
 import { CloudCheckIcon, CloudSyncIcon, CloudXmarkIcon, HourglassIcon, WifiOffIcon } from '../../assets/icons';
 import { AppText } from '../../components/atoms/AppText';
 import { Card, Divider } from '../../components/atoms/Card';
@@ -12,6 +11,7 @@ import { useEntitlement } from '../../store/entitlement';
 import { useIsSyncRunning, useSyncProgress, useSyncState } from '../../store/sync';
 import { useToday } from '../../store/todayStore';
 import type { Tone } from '../../theme/colors';
+import { formatPendingChanges, formatSyncTime, getErrorText } from './syncLabels';
 
 const PHASE_LABELS = { download: 'Receiving', upload: 'Sending' };
 

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { PROVIDER_LABELS } from './syncLabels';
-import { SyncStatusCard } from './SyncStatusCard';
-import { TurnOffSyncDialog } from './TurnOffSyncDialog';
 import { CloudXmarkIcon, RefreshDoubleIcon, SmartphoneDeviceIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { ConfirmDialog } from '../../components/molecules/MessageDialog';
@@ -14,6 +11,9 @@ import type { SyncAccount } from '../../services/syncStore';
 import { useEntitlement } from '../../store/entitlement';
 import { getSyncScheduler, useIsSyncRunning, useSyncState } from '../../store/sync';
 import { RecoveryKeyRow } from '../recoveryKey/RecoveryKeyRow';
+import { PROVIDER_LABELS } from './syncLabels';
+import { SyncStatusCard } from './SyncStatusCard';
+import { TurnOffSyncDialog } from './TurnOffSyncDialog';
 
 interface SyncStatusContainerProps {
     provider: SyncAccount['provider'];

@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { TripBanner } from './TripBanner';
 import { ActionButton } from '../../components/atoms/ActionButton';
 import { AppText } from '../../components/atoms/AppText';
 import { Avatar } from '../../components/atoms/Avatar';
@@ -20,6 +19,7 @@ import { parseTripInput, type Trip } from '../../domain/trip/trip';
 import { usePeople } from '../../store/people';
 import { useToday } from '../../store/todayStore';
 import { useColors } from '../../theme/theme';
+import { TripBanner } from './TripBanner';
 
 interface TripFormContainerProps {
     destination: string | undefined;

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { TravellerCard } from './TravellerCard';
-import { TripBanner } from './TripBanner';
 import { InfoCircleIcon } from '../../assets/icons';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
@@ -18,6 +16,8 @@ import { useDocuments } from '../../store/documents';
 import { usePeople } from '../../store/people';
 import { getTemplate } from '../../templates/lookup';
 import { useColors } from '../../theme/theme';
+import { TravellerCard } from './TravellerCard';
+import { TripBanner } from './TripBanner';
 
 interface TripResultContainerProps {
     trip: Trip;

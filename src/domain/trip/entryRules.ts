@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
-import entryRulesFile from './entryRules.json';
 import type { CalendarDate } from '../calendarDate';
+import entryRulesFile from './entryRules.json';
 
 const entryRuleSchema = z.strictObject({
     countries: z.array(z.string()),

@@ -1,7 +1,7 @@
-import { getEntryRule } from './entryRules';
-import type { TemplatedDocument, Trip } from './trip';
 import { normalizeDocumentNumber } from '../documentNumber';
 import type { IdentityDocument } from '../records';
+import { getEntryRule } from './entryRules';
+import type { TemplatedDocument, Trip } from './trip';
 
 const LINKED_PASSPORT_KEYS = ['passportNumber', 'linkedPassportNumber', 'foreignPassportNumber'];
 

@@ -1,8 +1,8 @@
-import { type EntryRule, getEntryRule, isFreeMovementCountry } from './entryRules';
-import type { TemplatedDocument, Trip } from './trip';
 import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../calendarDate';
 import type { IdentityDocument } from '../records';
 import { normalizeSearchText } from '../search';
+import { type EntryRule, getEntryRule, isFreeMovementCountry } from './entryRules';
+import type { TemplatedDocument, Trip } from './trip';
 
 const PASSPORT_CARD_TEMPLATE_IDS = ['ie-passport-card', 'us-passport-card'];
 const CITIZEN_CARD_TEMPLATE_IDS = ['ch-id-card', 'de-id-card', 'es-id-card', 'fr-id-card', 'nl-id-card', 'pl-id-card'];

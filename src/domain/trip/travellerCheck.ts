@@ -1,3 +1,5 @@
+import { normalizeDocumentNumber } from '../documentNumber';
+import { compareExpiryDates } from '../documentSearch';
 import { getLinkedPassportNumber, isPermitFor, listPermitProblems, type PermitProblem } from './permitCheck';
 import {
     checkTravelDocument,
@@ -8,8 +10,6 @@ import {
     type TravelDocumentCheck,
 } from './travelDocumentCheck';
 import type { TemplatedDocument, Trip } from './trip';
-import { normalizeDocumentNumber } from '../documentNumber';
-import { compareExpiryDates } from '../documentSearch';
 
 /** Best first. */
 const VERDICTS = ['fine', 'unknown', 'renew', 'noPassport'] as const;

@@ -1,12 +1,12 @@
+import { getCountryName } from '../countries';
+import { formatDate, formatMonthYear } from '../dateFormat';
+import { formatCount, formatList } from '../labels';
+import type { IdentityDocument } from '../records';
 import { ADVICE_DATE, type EntryRule, getEntryRule, isFreeMovementCountry } from './entryRules';
 import type { PermitProblem } from './permitCheck';
 import type { EntryBasis, TravelDocumentCheck } from './travelDocumentCheck';
 import type { TravellerCheck, Verdict } from './travellerCheck';
 import type { Trip } from './trip';
-import { getCountryName } from '../countries';
-import { formatDate, formatMonthYear } from '../dateFormat';
-import { formatCount, formatList } from '../labels';
-import type { IdentityDocument } from '../records';
 
 export const VERDICT_LABELS: Record<Verdict, string> = {
     fine: 'Fine',

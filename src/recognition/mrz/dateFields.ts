@@ -1,10 +1,10 @@
-import type { CheckResult, MrzDate, MrzZone } from './zone';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { NO_EXPIRY_YEAR } from '../../domain/dateInput';
 import { addYears, MAX_VALIDITY_YEARS, removeCentury, resolveCentury } from '../centuries';
 import { type Assessment, createField } from '../confidence';
 import type { PrintedDate } from '../printed/dates';
 import type { ExtractedField } from '../types';
+import type { CheckResult, MrzDate, MrzZone } from './zone';
 
 /** How documents that do not expire encode the year 9999. */
 const NO_EXPIRY_DIGITS = ['990101', '991231'];

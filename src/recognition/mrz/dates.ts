@@ -1,7 +1,7 @@
-import { convertToDigits, getLookalikes, hasValidCheckDigit, removeDoubledCharacter } from './characters';
-import type { MrzDate } from './zone';
 import { findBest } from '../ranking';
 import { countMatches } from '../text';
+import { convertToDigits, getLookalikes, hasValidCheckDigit, removeDoubledCharacter } from './characters';
+import type { MrzDate } from './zone';
 
 /** Six digits and a check digit. */
 const DATE_FIELD_LENGTH = 7;

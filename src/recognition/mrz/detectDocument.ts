@@ -1,8 +1,8 @@
+import type { DocumentType, Template } from '../../domain/template';
+import { getGenericTemplate, getTemplate, listCountryTemplates } from '../../templates/lookup';
 import { DRIVING_LICENCE_CODE } from './nationalZones';
 import { getStateCountry } from './states';
 import type { MrzZone } from './zone';
-import type { DocumentType, Template } from '../../domain/template';
-import { getGenericTemplate, getTemplate, listCountryTemplates } from '../../templates/lookup';
 
 /** Documents that share a format with another of their country, by issuing state and document code. */
 const TEMPLATE_IDS_BY_HEADER: Record<string, string> = {

@@ -1,9 +1,3 @@
-import { extractMrzBirthDate, extractMrzExpiryDate } from './dateFields';
-import { extractMrzName } from './name';
-import { repairNumber } from './number';
-import { findMainNumber, SECONDARY_NUMBERS } from './secondaryNumbers';
-import { getStateCountry } from './states';
-import type { MrzZone } from './zone';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { getCountryName } from '../../domain/countries';
 import type { Template } from '../../domain/template';
@@ -11,6 +5,12 @@ import { createField } from '../confidence';
 import { getNumberPattern } from '../printed/number';
 import type { PrintedPage } from '../printed/page';
 import type { Extraction } from '../types';
+import { extractMrzBirthDate, extractMrzExpiryDate } from './dateFields';
+import { extractMrzName } from './name';
+import { repairNumber } from './number';
+import { findMainNumber, SECONDARY_NUMBERS } from './secondaryNumbers';
+import { getStateCountry } from './states';
+import type { MrzZone } from './zone';
 
 export interface MrzContext {
     page: PrintedPage;

@@ -1,3 +1,6 @@
+import { getCenterDistance } from '../frames';
+import { findBest } from '../ranking';
+import { countMatches } from '../text';
 import { convertToLetters, TD1_LENGTH, TD2_LENGTH, TD3_LENGTH } from './characters';
 import { checkTd1Composite, checkTwoRowComposite } from './composite';
 import { type DateBlock, findDateBlock } from './dates';
@@ -5,9 +8,6 @@ import { listNumberReadings, listRealignedFields, NUMBER_FIELD_LENGTH, readLongN
 import { excludeRow, getCharacterWidth, hasForeignCharacters } from './rows';
 import { getStateCountry, readState } from './states';
 import type { MrzRow, MrzZone } from './zone';
-import { getCenterDistance } from '../frames';
-import { findBest } from '../ranking';
-import { countMatches } from '../text';
 
 /** The document code and the issuing state. */
 const HEADER_LENGTH = 5;

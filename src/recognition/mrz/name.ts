@@ -1,12 +1,12 @@
-import { convertToLetters } from './characters';
-import { endsInPossibleFiller, type NameWord, repairWord, UNLIKELY_SEPARATOR } from './nameWords';
-import type { MrzName } from './zone';
 import { type Assessment, createField } from '../confidence';
 import { findPrintedName } from '../printed/nameConfirmation';
 import type { PrintedPage } from '../printed/page';
 import { findBest } from '../ranking';
 import { formatTitleCase, isSimilar } from '../text';
 import type { ExtractedField } from '../types';
+import { convertToLetters } from './characters';
+import { endsInPossibleFiller, type NameWord, repairWord, UNLIKELY_SEPARATOR } from './nameWords';
+import type { MrzName } from './zone';
 
 const WELL_FORMED_FIELD = /^(?:[A-Z]+(?:<[A-Z]+)*)?(?:<<[A-Z]+(?:<[A-Z]+)*)?<*$/;
 const MISREAD_TRAILING_FILLERS = /(?:<K|<[KLCS]{2,}|[KLCS]{4}|KK|EEE)<*$/;

@@ -1,10 +1,10 @@
+import { mergeFrames } from '../frames';
 import { convertToDigits, convertToLetters, TD1_LENGTH, TD2_LENGTH } from './characters';
 import { hasValidComposite } from './composite';
 import { readDate } from './dates';
 import { findNameRow } from './icaoZone';
 import { excludeRow } from './rows';
 import type { CheckResult, MrzDate, MrzRow, MrzZone } from './zone';
-import { mergeFrames } from '../frames';
 
 /** The document code of every driving licence format. */
 export const DRIVING_LICENCE_CODE = 'D1';

@@ -1,10 +1,10 @@
+import type { Assessment } from '../confidence';
+import { findBest } from '../ranking';
+import { includesSimilar } from '../text';
 import { convertToDigits, hasValidCheckDigit } from './characters';
 import { encodeNumberField, SHORT_NUMBER_LENGTH } from './composite';
 import { changesDigit, isLookalike, listLookalikeFields, replaceLetterO, replaceRoundLetters } from './numberVariants';
 import type { MrzNumber } from './zone';
-import type { Assessment } from '../confidence';
-import { findBest } from '../ranking';
-import { includesSimilar } from '../text';
 
 const USUAL_NUMBER = /^[A-Z]{0,3}[\d<]+$/;
 const MIN_NUMBER_LENGTH = 5;

@@ -1,8 +1,8 @@
-import { normalizeMrzText, TD3_LENGTH } from './characters';
-import type { MrzRow } from './zone';
 import type { Frame, OcrLine } from '../../domain/image';
 import { mergeFrames } from '../frames';
 import { countMatches } from '../text';
+import { normalizeMrzText, TD3_LENGTH } from './characters';
+import type { MrzRow } from './zone';
 
 /** Bounds the work on a page with many lines. */
 const MAX_FRAGMENT_COUNT = 24;

@@ -1,7 +1,7 @@
-import type { MrzZone } from './zone';
 import { createField } from '../confidence';
 import type { PrintedPage } from '../printed/page';
 import type { ExtractedField } from '../types';
+import type { MrzZone } from './zone';
 
 interface SecondaryNumber {
     /** The field that holds the number in the MRZ. */

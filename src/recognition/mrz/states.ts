@@ -1,5 +1,5 @@
-import { convertToLetters } from './characters';
 import { COUNTRIES } from '../../domain/countries';
+import { convertToLetters } from './characters';
 
 const COUNTRIES_BY_STATE = new Map([
     ...COUNTRIES.map(({ alpha3Code, code }) => [alpha3Code, code] as const),

@@ -1,11 +1,11 @@
-import type { PrintedDate } from './dates';
-import { isLegible, type LabelledValue, labelValues } from './labelledValues';
-import type { PrintedPage } from './page';
 import { addCalendarDays, type CalendarDate, getDayNumber } from '../../domain/calendarDate';
 import { addYears, getYear, removeCentury } from '../centuries';
 import { type Assessment, createField } from '../confidence';
 import { findBest } from '../ranking';
 import type { ExtractedField } from '../types';
+import type { PrintedDate } from './dates';
+import { isLegible, type LabelledValue, labelValues } from './labelledValues';
+import type { PrintedPage } from './page';
 
 type DateKind = 'birth' | 'issue' | 'expiry';
 type DateFields = Partial<Record<`${DateKind}Date`, ExtractedField>>;

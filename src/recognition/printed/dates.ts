@@ -1,8 +1,8 @@
-import { createSpan, type PrintedLine, type Span } from './span';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { type DateOrder, parseDateInput } from '../../domain/dateInput';
 import { parseMonthName } from '../../domain/monthNames';
 import { addYears, MAX_VALIDITY_YEARS, resolveCentury } from '../centuries';
+import { createSpan, type PrintedLine, type Span } from './span';
 
 export interface PrintedDate extends Span {
     /** The dates that the text can mean: one, unless the order of its parts is unknown. */

@@ -1,6 +1,6 @@
+import { findBest } from '../ranking';
 import type { Label, LabelKind } from './labels';
 import { getLabelDistance, MAX_LABEL_DISTANCE, type Span } from './span';
-import { findBest } from '../ranking';
 
 /** Bounds the work on a page with many lines. A document has fewer labels. */
 const MAX_LABEL_COUNT = 60;

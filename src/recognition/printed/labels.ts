@@ -1,5 +1,5 @@
-import { createSpan, normalizePrintedText, type PrintedLine, type Span } from './span';
 import type { Template } from '../../domain/template';
+import { createSpan, normalizePrintedText, type PrintedLine, type Span } from './span';
 
 export type LabelKind = 'number' | 'birth' | 'issue' | 'expiry' | 'surname' | 'givenNames' | 'fullName' | 'other';
 

@@ -1,13 +1,13 @@
-import { labelValues } from './labelledValues';
-import type { LabelKind } from './labels';
-import { findPrintedName } from './nameConfirmation';
-import { type AnalyzedLine, maskSpans, type PrintedPage } from './page';
-import { createSpan, type Span } from './span';
 import { createField } from '../confidence';
 import { mergeFrames } from '../frames';
 import { findBest } from '../ranking';
 import { formatTitleCase, splitWords } from '../text';
 import type { ExtractedField } from '../types';
+import { labelValues } from './labelledValues';
+import type { LabelKind } from './labels';
+import { findPrintedName } from './nameConfirmation';
+import { type AnalyzedLine, maskSpans, type PrintedPage } from './page';
+import { createSpan, type Span } from './span';
 
 /** A run of letters with the punctuation of names. */
 const NAME_TEXT = /[A-Z\u00c0-\u024f\u3040-\ud7af][A-Z\u00c0-\u024f\u3040-\ud7af ,.'’-]*/g;

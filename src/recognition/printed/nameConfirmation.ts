@@ -1,5 +1,5 @@
-import type { AnalyzedLine } from './page';
 import { foldTransliteration } from '../text';
+import type { AnalyzedLine } from './page';
 
 /** Returns the `nameWords` that make up `printedWord`: several if the engine dropped spaces, or null if it has more. */
 function splitIntoNameWords(printedWord: string, nameWords: string[]): string[] | null {

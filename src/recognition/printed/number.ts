@@ -1,11 +1,11 @@
-import { isLegible, labelValues } from './labelledValues';
-import type { PrintedNumber, PrintedPage } from './page';
 import type { Template } from '../../domain/template';
 import { type Assessment, createField } from '../confidence';
 import { getLookalikes } from '../mrz/characters';
 import { findBest } from '../ranking';
 import { countMatches } from '../text';
 import type { ExtractedField } from '../types';
+import { isLegible, labelValues } from './labelledValues';
+import type { PrintedNumber, PrintedPage } from './page';
 
 /** A first group of this length is the whole number: what follows is another field. */
 const UNGROUPED_LENGTH = 8;

@@ -1,11 +1,11 @@
-import { convertEraYears, findDates, type PrintedDate } from './dates';
-import { findLabels, type Label } from './labels';
-import { createSpan, normalizePrintedText, type PrintedLine, type Span } from './span';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { normalizeDocumentNumber } from '../../domain/documentNumber';
 import type { OcrLine } from '../../domain/image';
 import type { Template } from '../../domain/template';
 import { countMatches, splitWords } from '../text';
+import { convertEraYears, findDates, type PrintedDate } from './dates';
+import { findLabels, type Label } from './labels';
+import { createSpan, normalizePrintedText, type PrintedLine, type Span } from './span';
 
 /** A longer line is running text or noise. The limit also bounds the work of the regular expressions. */
 const MAX_LINE_LENGTH = 200;

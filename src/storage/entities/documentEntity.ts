@@ -1,7 +1,7 @@
 import { EntitySchema } from 'typeorm';
 
-import { VERSION_COLUMNS } from './versionColumns';
 import type { IdentityDocument } from '../../domain/records';
+import { VERSION_COLUMNS } from './versionColumns';
 
 export const documentEntity = new EntitySchema<IdentityDocument>({
     name: 'documents',

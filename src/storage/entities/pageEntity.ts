@@ -1,7 +1,7 @@
 import { EntitySchema } from 'typeorm';
 
-import { VERSION_COLUMNS } from './versionColumns';
 import type { Page } from '../../domain/records';
+import { VERSION_COLUMNS } from './versionColumns';
 
 export const pageEntity = new EntitySchema<Page>({
     name: 'pages',

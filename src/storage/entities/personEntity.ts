@@ -1,7 +1,7 @@
 import { EntitySchema } from 'typeorm';
 
-import { VERSION_COLUMNS } from './versionColumns';
 import type { Person } from '../../domain/records';
+import { VERSION_COLUMNS } from './versionColumns';
 
 export const personEntity = new EntitySchema<Person>({
     name: 'people',

@@ -1,7 +1,7 @@
 import { EntitySchema } from 'typeorm';
 
-import { VERSION_COLUMNS } from './versionColumns';
 import type { ShareLogEntry } from '../../domain/records';
+import { VERSION_COLUMNS } from './versionColumns';
 
 export const shareLogEntity = new EntitySchema<ShareLogEntry>({
     name: 'share_log',

@@ -1,9 +1,9 @@
 import type { EntityManager } from 'typeorm';
 
-import { TABLE_NAMES } from './taggedRecordRepository';
 import { EPOCH_TIMESTAMP } from '../../domain/records';
 import { getRecordKey, RECORD_KINDS, type RecordReference } from '../../domain/taggedRecord';
 import { type SyncedVersion, syncedVersionEntity } from '../entities/syncedVersionEntity';
+import { TABLE_NAMES } from './taggedRecordRepository';
 
 const PENDING_RECORDS_SQL = RECORD_KINDS.map(
     (kind) => `

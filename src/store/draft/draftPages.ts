@@ -1,8 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 
-import { startRecognition } from './draftRecognition';
-import { editDraft, getDraft, updateDraft, useDraftStore } from './draftStore';
 import { createDraftPage, type Draft, type DraftPage, replaceRotatedPage } from '../../domain/draft';
 import { ExpectedError, getUserMessage } from '../../domain/errors';
 import type { ImageFile } from '../../domain/image';
@@ -13,6 +11,8 @@ import { releasePageFiles } from '../../operations/draftStorage';
 import { importPageImage, storeRotatedPage } from '../../operations/pageImages';
 import { showError } from '../errorStore';
 import { useOperationContext } from '../session';
+import { startRecognition } from './draftRecognition';
+import { editDraft, getDraft, updateDraft, useDraftStore } from './draftStore';
 
 export const PAGE_LIMIT_MESSAGE = `A document can have up to ${MAX_PAGE_COUNT} pages.`;
 

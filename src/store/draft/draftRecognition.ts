@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import { getDraft, updateDraft } from './draftStore';
 import {
     createDraftPage,
     type Draft,
@@ -15,6 +14,7 @@ import { type PageRecognition, recognizePage } from '../../operations/pageImages
 import { getOcrScript } from '../../recognition/ocrScript';
 import { getTemplate } from '../../templates/lookup';
 import type { TemplateChoice } from '../../templates/templateSearch';
+import { getDraft, updateDraft } from './draftStore';
 
 const recognitionMutex = new Mutex();
 

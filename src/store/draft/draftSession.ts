@@ -1,8 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { importPhotos } from './draftPages';
-import { startRecognition } from './draftRecognition';
-import { discardDraft, getDraft, updateDraft, useDraftStore } from './draftStore';
 import { getDocumentFields } from '../../domain/documentValidation';
 import { createDraft, createEditDraft, createRenewalDraft, type Draft, type DraftRequest } from '../../domain/draft';
 import { INITIAL_SELF } from '../../domain/people';
@@ -15,6 +12,9 @@ import { draftSetting } from '../../storage/settings/draftSetting';
 import { getTemplate } from '../../templates/lookup';
 import { useOperationContext } from '../session';
 import { useOperation } from '../useOperation';
+import { importPhotos } from './draftPages';
+import { startRecognition } from './draftRecognition';
+import { discardDraft, getDraft, updateDraft, useDraftStore } from './draftStore';
 
 /** Loads the stored draft and finishes what the previous run left undone. */
 export async function restoreDraft(context: OperationContext): Promise<void> {

@@ -1,10 +1,10 @@
 // The container of a backup: a header and authenticated chunks. docs/backup-format.md specifies it.
 import { bytesToHex, concatBytes, createView, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { BackupError } from './backupError';
 import type { BackupReader, BackupWriter } from '../../services/backupFiles';
 import type { Cipher } from '../../services/cipher';
 import { deriveKey, KEY_ID_BYTE_COUNT, type RecoveryKey } from '../keys/recoveryKey';
+import { BackupError } from './backupError';
 
 const MAGIC = utf8ToBytes('VALIDAYB');
 const FORMAT_VERSION = 1;

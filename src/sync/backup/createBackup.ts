@@ -1,6 +1,5 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { CHUNK_TYPES, startArchive, type WriteChunk } from './archive';
 import { getLocalDate } from '../../domain/calendarDate';
 import type { Page } from '../../domain/records';
 import type { TaggedRecord } from '../../domain/taggedRecord';
@@ -15,6 +14,7 @@ import { type BackupReceipt, lastBackupSetting } from '../../storage/settings/ba
 import { loadKeyring } from '../keys/keyring';
 import type { RecoveryKey } from '../keys/recoveryKey';
 import { taggedRecordSchema } from '../recordSchemas';
+import { CHUNK_TYPES, startArchive, type WriteChunk } from './archive';
 
 const RECORDS_PER_CHUNK = 100;
 

@@ -1,8 +1,5 @@
 import type { EntityManager } from 'typeorm';
 
-import type { ProgressListener } from './createBackup';
-import { groupRecords, planRestore, type RestorePlan } from './restorePlan';
-import type { VerifiedBackup } from './verifyBackup';
 import { EPOCH_TIMESTAMP } from '../../domain/records';
 import { commitChange } from '../../operations/commitChange';
 import type { OperationContext } from '../../operations/context';
@@ -14,6 +11,9 @@ import { listAllRecords } from '../../storage/repositories/taggedRecordRepositor
 import { lastBackupSetting } from '../../storage/settings/backupSettings';
 import { addRecoveryKey } from '../keys/keyring';
 import { mergeRecords } from '../mergeRecords';
+import type { ProgressListener } from './createBackup';
+import { groupRecords, planRestore, type RestorePlan } from './restorePlan';
+import type { VerifiedBackup } from './verifyBackup';
 
 /** Counts the records that were added or updated. */
 export interface RestoreSummary {

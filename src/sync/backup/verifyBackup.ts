@@ -1,5 +1,12 @@
 import * as z from 'zod/mini';
 
+import type { Timestamp } from '../../domain/records';
+import type { TaggedRecord } from '../../domain/taggedRecord';
+import type { BackupReader } from '../../services/backupFiles';
+import type { Cipher } from '../../services/cipher';
+import type { PageVariant } from '../../storage/pageStore';
+import type { RecoveryKey } from '../keys/recoveryKey';
+import { taggedRecordSchema, timestampSchema } from '../recordSchemas';
 import {
     type ArchiveHeader,
     type Chunk,
@@ -11,13 +18,6 @@ import {
 } from './archive';
 import { BackupError } from './backupError';
 import type { ProgressListener } from './createBackup';
-import type { Timestamp } from '../../domain/records';
-import type { TaggedRecord } from '../../domain/taggedRecord';
-import type { BackupReader } from '../../services/backupFiles';
-import type { Cipher } from '../../services/cipher';
-import type { PageVariant } from '../../storage/pageStore';
-import type { RecoveryKey } from '../keys/recoveryKey';
-import { taggedRecordSchema, timestampSchema } from '../recordSchemas';
 
 const recordsSchema = z.array(taggedRecordSchema.check(z.refine(({ record }) => !record.deletedAt)));
 const otherRecordsSchema = recordsSchema.check(z.refine((records) => records.every(({ kind }) => kind !== 'page')));

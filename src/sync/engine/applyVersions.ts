@@ -1,6 +1,5 @@
 import type { EntityManager } from 'typeorm';
 
-import { replaceSyncedVersion, type SyncRun } from './syncRun';
 import { getRecordKey, getReference, type TaggedRecord } from '../../domain/taggedRecord';
 import type { SyncedVersion } from '../../storage/entities/syncedVersionEntity';
 import { writeSyncedVersion } from '../../storage/repositories/syncedVersionRepository';
@@ -8,6 +7,7 @@ import { findRecords } from '../../storage/repositories/taggedRecordRepository';
 import type { RecordPayload } from '../format/payloads';
 import { mergeRecords } from '../mergeRecords';
 import { taggedRecordSchema } from '../recordSchemas';
+import { replaceSyncedVersion, type SyncRun } from './syncRun';
 
 export interface IncomingVersion extends RecordPayload {
     version: SyncedVersion;

@@ -1,8 +1,8 @@
+import { SyncError } from '../syncErrors';
 import { downloadMissingImages } from './pageImages';
 import { pullRecords } from './pull';
 import { loadOutgoingPayloads, pushRecords } from './push';
 import type { SyncRun } from './syncRun';
-import { SyncError } from '../syncErrors';
 
 export function assertGeneration(hasHeader: boolean): void {
     if (!hasHeader) throw new SyncError('generationChanged', 'The store lacks the header of this syncGenerationId');

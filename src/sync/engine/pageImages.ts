@@ -1,9 +1,9 @@
-import { downloadPayload, type SyncRun, uploadPayload } from './syncRun';
 import type { Page } from '../../domain/records';
 import type { OperationContext } from '../../operations/context';
 import { getPageFilePath, PAGE_VARIANTS } from '../../storage/pageStore';
 import { listReferencedFilePaths } from '../../storage/repositories/pageRepository';
 import { decodeImagePayload, encodeImagePayload } from '../format/payloads';
+import { downloadPayload, type SyncRun, uploadPayload } from './syncRun';
 
 /** Returns false if the image is absent or refused. */
 export async function downloadPageImage(run: SyncRun, pageId: string): Promise<boolean> {

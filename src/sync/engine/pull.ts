@@ -1,10 +1,10 @@
-import { applyVersions, type IncomingVersion, winsOverStored } from './applyVersions';
-import { downloadPageImage } from './pageImages';
-import { createSyncedVersion, downloadPayload, type SyncRun } from './syncRun';
 import { EPOCH_TIMESTAMP, type Page } from '../../domain/records';
 import { getRecordKey, type RecordReference } from '../../domain/taggedRecord';
 import { findRecords } from '../../storage/repositories/taggedRecordRepository';
 import { decodeRecordPayload } from '../format/payloads';
+import { applyVersions, type IncomingVersion, winsOverStored } from './applyVersions';
+import { downloadPageImage } from './pageImages';
+import { createSyncedVersion, downloadPayload, type SyncRun } from './syncRun';
 
 /** An interrupted run keeps the batches that it has applied. */
 const BATCH_SIZE = 50;

@@ -1,12 +1,12 @@
 import type { EntityManager } from 'typeorm';
 
-import { deleteObsoleteImages, uploadPageImage } from './pageImages';
-import { createSyncedVersion, replaceSyncedVersion, type SyncRun, uploadPayload } from './syncRun';
 import { getRecordKey, type RecordReference, type TaggedRecord } from '../../domain/taggedRecord';
 import type { SyncedVersion } from '../../storage/entities/syncedVersionEntity';
 import { listPendingRecords, writeSyncedVersion } from '../../storage/repositories/syncedVersionRepository';
 import { findRecords } from '../../storage/repositories/taggedRecordRepository';
 import { encodeRecordPayload, type RecordPayload } from '../format/payloads';
+import { deleteObsoleteImages, uploadPageImage } from './pageImages';
+import { createSyncedVersion, replaceSyncedVersion, type SyncRun, uploadPayload } from './syncRun';
 
 function isImageInCloud({ listedIds }: SyncRun, version?: SyncedVersion): boolean {
     return !!version?.imageObjectId && !version.isTombstone && listedIds.has(version.imageObjectId);

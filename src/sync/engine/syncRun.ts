@@ -1,10 +1,10 @@
-import type { Remote } from './remote';
 import { getRecordKey, getReference } from '../../domain/taggedRecord';
 import type { OperationContext } from '../../operations/context';
 import type { SyncedVersion } from '../../storage/entities/syncedVersionEntity';
 import type { SyncErrorCode } from '../../storage/settings/syncSettings';
 import type { RecordPayload } from '../format/payloads';
 import { SyncError } from '../syncErrors';
+import type { Remote } from './remote';
 
 export interface SyncProgress {
     phase: 'download' | 'upload';

@@ -2,9 +2,9 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { FORMAT_VERSION } from './envelope';
 import type { TaggedRecord } from '../../domain/taggedRecord';
 import { deriveKey, type RecoveryKey } from '../keys/recoveryKey';
+import { FORMAT_VERSION } from './envelope';
 
 const DIGEST_BYTE_COUNT = 16;
 const HEADER_ID_PATTERN = /^store-v(\d+)-([0-9a-f]+)-([0-9a-f]+)$/;

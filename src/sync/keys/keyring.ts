@@ -1,7 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
-import { createRecoveryKey, type RecoveryKey } from './recoveryKey';
 import type { KeyStore } from '../../services/keyStore';
+import { createRecoveryKey, type RecoveryKey } from './recoveryKey';
 
 /** Returns the current key first, then the replaced keys, which still open old backups. */
 export async function loadKeyring(keyStore: KeyStore): Promise<RecoveryKey[]> {

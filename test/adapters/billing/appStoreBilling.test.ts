@@ -1,5 +1,5 @@
-import { createNativeError, emitStoreEvent, resetStoreModule, storeModule } from './fakeStoreModule';
 import { appStoreBilling } from '../../../src/adapters/billing/appStoreBilling';
+import { createNativeError, emitStoreEvent, resetStoreModule, storeModule } from './fakeStoreModule';
 
 jest.mock('../../../modules/store-billing', () => jest.requireActual('./fakeStoreModule'));
 jest.mock('expo-linking', () => ({}));

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 
-import { createNativeError, emitStoreEvent, getListenerCount, resetStoreModule, storeModule } from './fakeStoreModule';
 import { playBilling } from '../../../src/adapters/billing/playBilling';
+import { createNativeError, emitStoreEvent, getListenerCount, resetStoreModule, storeModule } from './fakeStoreModule';
 
 jest.mock('../../../modules/store-billing', () => jest.requireActual('./fakeStoreModule'));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));

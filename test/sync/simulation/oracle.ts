@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 
-import { getPageBytes } from './userEdits';
 import { EPOCH_TIMESTAMP } from '../../../src/domain/records';
 import { PAGE_VARIANTS } from '../../../src/storage/pageStore';
 import type { FakeSyncStore } from '../../fakeSyncStore';
 import { countPendingChanges, type Device, listObjectIds } from '../syncDevices';
+import { getPageBytes } from './userEdits';
 
 const TABLES = ['people', 'documents', 'pages', 'share_log'];
 

@@ -1,10 +1,10 @@
+import { runSync } from '../../../src/sync/runSync';
+import { createFakeSyncStore } from '../../fakeSyncStore';
+import { listObjectIds } from '../syncDevices';
 import { assertConverged, listUserWrites, readRows, type UserWrite } from './oracle';
 import { createRandom } from './random';
 import { FAULTS, type SimulatedDevice } from './simulatedDevice';
 import { createDocument, createPerson, USER_EDITS } from './userEdits';
-import { runSync } from '../../../src/sync/runSync';
-import { createFakeSyncStore } from '../../fakeSyncStore';
-import { listObjectIds } from '../syncDevices';
 
 const STEP_COUNT = 32;
 const START_MS = Date.UTC(2027, 0, 10);

@@ -1,4 +1,3 @@
-import type { Random } from './random';
 import { type SyncStore, SyncStoreError } from '../../../src/services/syncStore';
 import { insertSelfIfAbsent } from '../../../src/storage/repositories/personRepository';
 import { connectSync } from '../../../src/sync/connection';
@@ -7,6 +6,7 @@ import type { FakeSyncStore } from '../../fakeSyncStore';
 import { setPro } from '../../support/testRecords';
 import { createTestContext } from '../../support/testServices';
 import { TEST_ACCOUNT, TEST_KEY } from '../syncDevices';
+import type { Random } from './random';
 
 export const FAULTS = ['requestLost', 'responseLost', 'uploadTruncated', 'statementFailed', 'fileWriteFailed'] as const;
 

@@ -1,4 +1,3 @@
-import type { Random } from './random';
 import { deleteDocument } from '../../../src/operations/deleteDocument';
 import { deletePerson } from '../../../src/operations/deletePerson';
 import { setDocumentStatus } from '../../../src/operations/updateDocument';
@@ -6,6 +5,7 @@ import { getPageFilePath, PAGE_VARIANTS } from '../../../src/storage/pageStore';
 import { writeShareLogEntry } from '../../../src/storage/repositories/shareLogRepository';
 import { addDocument, addPerson } from '../../support/testRecords';
 import type { Device } from '../syncDevices';
+import type { Random } from './random';
 
 type Edit = (device: Device, random: Random) => Promise<unknown>;
 

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FieldInput } from './FieldInput';
-import { PageCrop } from './PageCrop';
 import { CalendarIcon, CheckIcon, TrashIcon, UndoIcon, WarningCircleIcon } from '../../../assets/icons';
 import { ChoiceChip } from '../../../components/atoms/ChoiceChip';
 import { Icon, type IconSource } from '../../../components/atoms/Icon';
@@ -18,6 +16,8 @@ import { useDocuments } from '../../../store/documents';
 import { editDraft } from '../../../store/draft/draftStore';
 import { getGenericTemplate, getTemplate } from '../../../templates/lookup';
 import type { ResolvedDraft } from '../useResolvedDraft';
+import { FieldInput } from './FieldInput';
+import { PageCrop } from './PageCrop';
 
 const REVIEW_MESSAGES: Record<ReviewReason, string> = {
     checkDigitFailed: 'A check digit doesn’t add up. Compare it with the page.',

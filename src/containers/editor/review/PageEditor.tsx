@@ -2,8 +2,6 @@ import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
-import { PageSheet } from './PageSheet';
-import { PageTile, TILE_HEIGHT } from './PageTile';
 import { CameraIcon, MediaImageIcon, PlusIcon } from '../../../assets/icons';
 import { AppText } from '../../../components/atoms/AppText';
 import { Icon } from '../../../components/atoms/Icon';
@@ -18,6 +16,8 @@ import { editDraft } from '../../../store/draft/draftStore';
 import { RADII } from '../../../theme/metrics';
 import { createThemedStyles, useColors } from '../../../theme/theme';
 import type { PageProgress } from '../usePageProgress';
+import { PageSheet } from './PageSheet';
+import { PageTile, TILE_HEIGHT } from './PageTile';
 
 /** The last grid item, which cannot be dragged. */
 const ADD_TILE = { id: 'add' };

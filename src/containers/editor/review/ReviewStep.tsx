@@ -1,13 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { CustomFieldComposer } from './CustomFieldComposer';
-import { DraftField } from './DraftField';
-import { DraftSubject } from './DraftSubject';
-import { PageEditor } from './PageEditor';
-import { RemindersRow } from './RemindersRow';
-import { ScanNotices } from './ScanNotices';
-import { useFieldFocus } from './useFieldFocus';
 import { RefreshDoubleIcon } from '../../../assets/icons';
 import { ActionButton } from '../../../components/atoms/ActionButton';
 import { Flag } from '../../../components/atoms/Flag';
@@ -26,6 +19,13 @@ import { CUSTOM_TEMPLATE_ID } from '../../../templates/lookup';
 import { type Detour, StepLayout, type StepProps } from '../steps/StepLayout';
 import { usePageProgress } from '../usePageProgress';
 import { useResolvedDraft } from '../useResolvedDraft';
+import { CustomFieldComposer } from './CustomFieldComposer';
+import { DraftField } from './DraftField';
+import { DraftSubject } from './DraftSubject';
+import { PageEditor } from './PageEditor';
+import { RemindersRow } from './RemindersRow';
+import { ScanNotices } from './ScanNotices';
+import { useFieldFocus } from './useFieldFocus';
 
 interface ReviewStepProps extends StepProps {
     scans: CombinedScans;

@@ -1,11 +1,11 @@
-import { StepLayout, type StepProps } from './StepLayout';
-import { TemplateRow } from './TemplateRow';
 import { CameraIcon, EditPencilIcon, MediaImageIcon, ShieldCheckIcon } from '../../../assets/icons';
 import { Card } from '../../../components/atoms/Card';
 import { IconBadge } from '../../../components/atoms/IconBadge';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { Notice } from '../../../components/molecules/Notice';
 import { usePickPhotos } from '../../../store/draft/draftPages';
+import { StepLayout, type StepProps } from './StepLayout';
+import { TemplateRow } from './TemplateRow';
 
 export function MethodStep({ onSelect, ...stepProps }: StepProps & { onSelect(step: 'camera' | 'review'): void }) {
     const pickPhotos = usePickPhotos();

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { StepLayout, type StepProps } from './StepLayout';
 import { SparksIcon, UserPlusIcon } from '../../../assets/icons';
 import { ActionButton } from '../../../components/atoms/ActionButton';
 import { Avatar } from '../../../components/atoms/Avatar';
@@ -15,6 +14,7 @@ import { INITIAL_SELF } from '../../../domain/people';
 import { canAddPerson, FREE_PERSON_LIMIT } from '../../../domain/tierLimits';
 import { useEntitlement } from '../../../store/entitlement';
 import { usePeople, useReadOnlyPersonIds } from '../../../store/people';
+import { StepLayout, type StepProps } from './StepLayout';
 
 interface PersonStepProps extends StepProps {
     initialPersonId: string | undefined;

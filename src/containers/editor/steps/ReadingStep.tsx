@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { StepLayout, type StepProps } from './StepLayout';
 import { SparksIcon } from '../../../assets/icons';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import { EmptyState } from '../../../components/molecules/EmptyState';
@@ -8,6 +7,7 @@ import { RADII } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
 import { PageImage } from '../../shared/PageImage';
 import type { PageProgress } from '../usePageProgress';
+import { StepLayout, type StepProps } from './StepLayout';
 
 /** Shown while the pages may still reveal the template and the person. */
 export function ReadingStep({ progress, ...stepProps }: StepProps & { progress: PageProgress }) {

@@ -4,8 +4,6 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StepLayout, type StepProps } from './StepLayout';
-import { TemplateRow } from './TemplateRow';
 import { PagePlusIcon, SearchIcon } from '../../../assets/icons';
 import { Card, DividedCard, Divider } from '../../../components/atoms/Card';
 import { ChoiceChip } from '../../../components/atoms/ChoiceChip';
@@ -22,6 +20,8 @@ import { CUSTOM_TEMPLATE_ID, listCountryTemplates } from '../../../templates/loo
 import { listTemplateChoices, searchTemplates, type TemplateChoice } from '../../../templates/templateSearch';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { CountryList } from '../../shared/CountryList';
+import { StepLayout, type StepProps } from './StepLayout';
+import { TemplateRow } from './TemplateRow';
 
 const MAX_CHIP_COUNT = 2;
 
