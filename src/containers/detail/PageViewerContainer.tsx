@@ -54,6 +54,7 @@ export function PageViewerContainer({ documentId, initialPageIndex, onClose }: P
                                 filePath={page.filePath}
                                 variant="image"
                                 label={`Page ${index + 1}`}
+                                isZoomable
                                 style={[styles.page, fitContainer(page.width / page.height, gallerySize)]}
                             />
                         )}

@@ -13,12 +13,14 @@ interface PageImageProps {
     variant: PageVariant;
     label: string;
     contentFit?: 'contain' | 'cover';
+    /** Keeps the full resolution. Otherwise the bitmap is downscaled to the size of the view. */
+    isZoomable?: boolean;
     /** Must give the view a size. */
     style: StyleProp<ViewStyle>;
 }
 
 /** Decrypts a page into memory. `cachePolicy` keeps expo-image from writing the plaintext to its disk cache. */
-export function PageImage({ filePath, variant, label, contentFit = 'contain', style }: PageImageProps) {
+export function PageImage({ filePath, variant, label, contentFit = 'contain', isZoomable, style }: PageImageProps) {
     const colors = useColors();
     const { data: uri, isError } = usePageUri(filePath, variant);
 
@@ -28,6 +30,7 @@ export function PageImage({ filePath, variant, label, contentFit = 'contain', st
                 <Image
                     source={{ uri }}
                     accessibilityLabel=""
+                    allowDownscaling={!isZoomable}
                     cachePolicy="none"
                     contentFit={contentFit}
                     draggable={false}
