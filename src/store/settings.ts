@@ -11,7 +11,8 @@ import { useOperationContext } from './session';
 import { createStoredQuery, STORED_QUERY_KEY } from './storedQuery';
 import { useOperation } from './useOperation';
 
-const SETTINGS_KEY = 'settings';
+/** `refreshSettings` also refreshes every query whose key starts with this one. */
+export const SETTINGS_KEY = 'settings';
 
 export function createSettingsQuery(context: OperationContext) {
     return createStoredQuery(context, [SETTINGS_KEY], readStoredSettings);

@@ -10,7 +10,7 @@ import type { SyncProgress } from '../sync/engine/syncRun';
 import { createSyncScheduler, type SyncScheduler } from '../sync/scheduler';
 import { useOperationContext } from './session';
 import { createSessionStore } from './sessionStore';
-import { refreshSettings, useSetting } from './settings';
+import { refreshSettings, SETTINGS_KEY, useSetting } from './settings';
 import { createStoredQuery, refreshStoredQueries } from './storedQuery';
 import { useOperation } from './useOperation';
 
@@ -66,8 +66,7 @@ export function useSyncProgress(): SyncProgress | null {
 
 /** The stored sync state, with the number of records that wait for upload. */
 export function useSyncState() {
-    // The key extends that of the setting's query, so both are invalidated together.
-    const key = ['setting', syncStateSetting.key, 'pendingChanges'];
+    const key = [SETTINGS_KEY, syncStateSetting.key];
     const query = createStoredQuery(useOperationContext(), key, async (manager) => {
         const state = await readSetting(manager, syncStateSetting);
 
