@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
+import { CoveredContext } from '../components/coveredContext';
 import { LockContainer } from '../containers/lock/LockContainer';
 import { PrivacyCover } from '../containers/lock/PrivacyCover';
 import { lockEnabledSetting } from '../storage/settings/lockSettings';
@@ -35,7 +36,7 @@ export function LockGate({ children }: PropsWithChildren) {
         <>
             {/* Flattening this view would reparent the navigator whenever `aria-hidden` changes. */}
             <View collapsable={false} aria-hidden={status === 'covered'} style={styles.content}>
-                {children}
+                <CoveredContext value={status === 'covered'}>{children}</CoveredContext>
             </View>
             {status === 'covered' && <PrivacyCover />}
         </>

@@ -120,6 +120,22 @@ describe('timeout', () => {
         expect(screen.getByLabelText(ATTENTION_LABEL)).toBeOnTheScreen();
     });
 
+    it('hides the content of an open sheet only while it is in the background', async () => {
+        await launchUnlocked();
+        await pressButton(ATTENTION_LABEL);
+        await pressButton('More actions');
+
+        const content = (await screen.findByTestId('AnimatedView')).find(
+            (node) => node.type === 'View' && node.props['aria-hidden'] === false
+        );
+
+        await setAppState('background');
+        expect(content).toHaveStyle({ opacity: 0 });
+
+        await setAppState('active');
+        expect(screen.getByText('Archive')).toBeVisible();
+    });
+
     it('covers the content while it is in the background', async () => {
         await launchUnlocked();
         await setAppState('background');

@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ComponentRef, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/theme';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
+import { CoveredContext } from '../coveredContext';
 
 const HANDLE_HEIGHT = 25;
 const MAX_WINDOW_FRACTION = 0.85;
@@ -27,6 +28,7 @@ export function BottomSheet({ title, onClose, isClosing, children }: BottomSheet
     const styles = useStyles();
     const colors = useColors();
     const insets = useSafeAreaInsets();
+    const isCovered = use(CoveredContext);
     const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
     const duration = useReducedMotion() ? 0 : 180;
     const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
@@ -62,7 +64,8 @@ export function BottomSheet({ title, onClose, isClosing, children }: BottomSheet
             customStyles={{ wrapper: styles.scrim, container: styles.sheet, draggableIcon: styles.handle }}
         >
             <View
-                style={[styles.content, { maxHeight }]}
+                aria-hidden={isCovered}
+                style={[styles.content, { maxHeight }, isCovered && styles.covered]}
                 onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
             >
                 <View style={styles.header}>
@@ -96,6 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     },
     handle: { backgroundColor: colors.outline },
     content: { position: 'absolute', top: HANDLE_HEIGHT, left: 0, right: 0 },
+    covered: { opacity: 0, pointerEvents: 'none' },
     header: {
         flexDirection: 'row',
         alignItems: 'center',
