@@ -3,6 +3,7 @@ import type { DraftPage } from '../domain/draft';
 import { ExpectedError } from '../domain/errors';
 import type { ImageFile, OcrLine, OcrScript } from '../domain/image';
 import { MAX_PAGE_EDGE_PIXELS, MAX_SOURCE_IMAGE_PIXELS } from '../domain/limits';
+import { findUprightRotation } from '../domain/pageOrientation';
 import type { PageContent } from '../domain/records';
 import { findDocumentCrop } from '../domain/scannerFrame';
 import { extractFields } from '../recognition/extractFields';
@@ -63,10 +64,21 @@ export function storeRotatedPage(context: OperationContext, page: PageContent): 
 }
 
 /** One doubtful value can be noise from sideways text, so it does not settle the orientation. */
-function isUsefulExtraction({ fields }: Extraction): boolean {
-    const values = Object.values(fields);
+function isUsefulExtraction(extraction: Extraction): boolean {
+    return Object.keys(extraction.fields).length > 1 || countTrustedFields(extraction) > 0;
+}
 
-    return values.length > 1 || values.some((field) => field && !field.reviewReason);
+function countTrustedFields({ fields }: Extraction): number {
+    return Object.values(fields).filter((field) => field && !field.reviewReason).length;
+}
+
+/** Returns every rotation if the page yields nothing useful, and otherwise the one that its line frames indicate. */
+function listRetryRotations({ lines, extraction }: PageRecognition): readonly (90 | 180 | 270)[] {
+    if (!isUsefulExtraction(extraction)) return RETRY_ROTATIONS;
+
+    const degrees = findUprightRotation(lines);
+
+    return degrees ? [degrees] : [];
 }
 
 /** Removes the background above and below the document from a camera photo. */
@@ -89,7 +101,7 @@ async function cropToDocument(
     };
 }
 
-/** Tries the other orientations if the page yields nothing useful. */
+/** Stores the page in another orientation if it is sideways or unreadable, and reads at least as well there. */
 export function recognizePage(
     context: OperationContext,
     page: DraftPage,
@@ -103,19 +115,23 @@ export function recognizePage(
         return { lines, extraction: extractFields({ lines, templateId, referenceDate: getLocalDate(clock.getNow()) }) };
     }
 
-    async function storeIfUseful(image: ImageFile): Promise<PageRecognition | null> {
+    async function storeIfUseful(image: ImageFile, minTrustedCount: number): Promise<PageRecognition | null> {
         const result = await recognizeImage(image);
 
-        return isUsefulExtraction(result.extraction) ? { ...result, page: await storePageImage(context, image) } : null;
+        return isUsefulExtraction(result.extraction) && countTrustedFields(result.extraction) >= minTrustedCount
+            ? { ...result, page: await storePageImage(context, image) }
+            : null;
     }
 
     return withPageImageFile(context, page, async (image) => {
         const unrotatedResult = { page, ...(await recognizeImage(image)) };
-        const isOrientationKnown = page.isOrientationFixed || isUsefulExtraction(unrotatedResult.extraction);
+        const trustedCount = countTrustedFields(unrotatedResult.extraction);
 
-        for (const degrees of isOrientationKnown ? [] : RETRY_ROTATIONS) {
+        for (const degrees of page.isOrientationFixed ? [] : listRetryRotations(unrotatedResult)) {
             const rotatedImage = await imageProcessor.rotateImage(image.uri, degrees);
-            const rotatedResult = await withTemporaryImage(context, rotatedImage, storeIfUseful);
+            const rotatedResult = await withTemporaryImage(context, rotatedImage, () =>
+                storeIfUseful(rotatedImage, trustedCount)
+            );
 
             if (rotatedResult) return rotatedResult;
         }

@@ -125,6 +125,29 @@ describe('recognition', () => {
         expect(context.services.fileStore.temporaryFiles.size).toBe(0);
     });
 
+    it.each([90, 270])('stores a page upright that is readable although turned by %i degrees', async (rotation) => {
+        const { fileStore, textRecognizer } = context.services;
+        const sidewaysLines = PASSPORT_LINES.map(({ text, frame: { left, top, width, height } }) => ({
+            text,
+            frame: {
+                left: rotation === 90 ? 880 - top - height : top,
+                top: rotation === 90 ? left : 1250 - left - width,
+                width: height,
+                height: width,
+            },
+        }));
+
+        textRecognizer.recognizeText = async ({ uri }) =>
+            decodeFakeImage(await fileStore.readTemporaryFile(uri)).rotation === rotation
+                ? sidewaysLines
+                : PASSPORT_LINES;
+        await addAndRead([await createPhoto({ width: 880, height: 1250, rotation })]);
+
+        expect(decodeFakeImage(await context.pageStore.readJpeg(getDraft().pages[0].filePath, 'image')).rotation).toBe(
+            0
+        );
+    });
+
     it('crops a camera photo to the band that holds the document', async () => {
         const lines = PASSPORT_LINES.map(({ text, frame }) => ({ text, frame: { ...frame, top: frame.top + 560 } }));
 
