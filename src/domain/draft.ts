@@ -177,11 +177,14 @@ export function markPagesForRecognition(draft: Draft): Draft {
     };
 }
 
+/** The stored document that `draft` edits or renews; null for a new document. */
+export function getSourceDocumentId({ mode, documentId, replacesId }: Draft): string | null {
+    return mode === 'edit' ? documentId : replacesId;
+}
+
 /** True if `request` asks for the edit or the renewal that `draft` already is. */
 export function isDraftOfRequest(draft: Draft, request: DraftRequest): boolean {
-    const sourceId = draft.mode === 'renew' ? draft.replacesId : draft.documentId;
-
-    return draft.mode === request.mode && 'documentId' in request && request.documentId === sourceId;
+    return draft.mode === request.mode && 'documentId' in request && request.documentId === getSourceDocumentId(draft);
 }
 
 const PREVIOUS_STEPS: Partial<Record<DraftMode, Partial<Record<DraftStep, DraftStep>>>> = {

@@ -3,7 +3,6 @@ import type { EntityManager } from 'typeorm';
 import type { Draft } from '../domain/draft';
 import type { IdentityDocument } from '../domain/records';
 import type { PageStore } from '../storage/pageStore';
-import { findDocument } from '../storage/repositories/documentRepository';
 import { listPages, listReferencedFilePaths } from '../storage/repositories/pageRepository';
 import { readSetting, writeSetting } from '../storage/repositories/settingRepository';
 import { draftSetting } from '../storage/settings/draftSetting';
@@ -50,14 +49,13 @@ export function commitDraft(context: OperationContext, draft: Draft, details: Dr
         if (mode === 'edit') await requireDocument(manager, documentId);
 
         const storedPageIds = (await listPages(manager, documentId)).map((page) => page.id);
-        const isPredecessorDeleted = mode === 'renew' && replacesId && !(await findDocument(manager, replacesId));
 
         await writeSetting(manager, draftSetting, null);
 
         return applyDocumentInput(change, {
             ...details,
             id: documentId,
-            replacesId: isPredecessorDeleted ? null : replacesId,
+            replacesId,
             customFields,
             // Sync may have deleted an original page, and its file, during the edit.
             pages: pages
