@@ -6,6 +6,7 @@ import { useColors } from '../../theme/theme';
 import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
 import { Tappable } from '../atoms/Tappable';
+import { useHasLargeText } from '../useHasLargeText';
 
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
     title: string;
@@ -13,6 +14,8 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-la
     /** A string is shown as a hint. */
     subtitle?: ReactNode;
     leading?: ReactNode;
+    /** A pill or a short text. It replaces `trailing`, and moves below the subtitle with large text. */
+    status?: ReactNode;
     /** Defaults to a chevron if `onPress` is set; pass null for none. */
     trailing?: ReactNode;
     onPress?(): void;
@@ -25,6 +28,7 @@ export function ListRow({
     titleColor,
     subtitle,
     leading,
+    status,
     trailing,
     onPress,
     isDisabled,
@@ -32,6 +36,7 @@ export function ListRow({
     ...accessibilityProps
 }: ListRowProps) {
     const colors = useColors();
+    const hasLargeText = useHasLargeText();
     const chevron = onPress && <Icon source={NavArrowRightIcon} size={20} color={colors.textSecondary} />;
     const content = (
         <>
@@ -41,8 +46,10 @@ export function ListRow({
                     {title}
                 </AppText>
                 {typeof subtitle === 'string' ? <AppText variant="hint">{subtitle}</AppText> : subtitle}
+                {status && hasLargeText && <View style={styles.stackedStatus}>{status}</View>}
             </View>
-            {trailing === undefined ? chevron : trailing}
+            {status && !hasLargeText && status}
+            {!status && (trailing === undefined ? chevron : trailing)}
         </>
     );
 
@@ -65,4 +72,5 @@ const styles = StyleSheet.create({
         paddingVertical: 10,
     },
     text: { flex: 1 },
+    stackedStatus: { alignItems: 'flex-start', marginTop: 4 },
 });

@@ -40,7 +40,7 @@ export function RenewalHistory({ history, shownDocumentId, onOpenDocument }: Ren
                             }
                             title={title}
                             subtitle={<DocumentNumberLine document={document} />}
-                            trailing={isShown ? <Pill label="This one" tone="accent" /> : undefined}
+                            status={isShown && <Pill label="This one" tone="accent" />}
                             onPress={isShown ? undefined : () => onOpenDocument(id)}
                         />
                     );

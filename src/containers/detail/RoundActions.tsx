@@ -1,13 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import type { IconSource } from '../../components/atoms/Icon';
 import { IconBadge } from '../../components/atoms/IconBadge';
 import { Tappable } from '../../components/atoms/Tappable';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { RADII } from '../../theme/metrics';
-
-/** Above this font scale the actions use two columns, so that no label breaks inside a word. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
 
 export interface RoundAction {
     label: string;
@@ -17,7 +15,7 @@ export interface RoundAction {
 }
 
 export function RoundActions({ actions }: { actions: RoundAction[] }) {
-    const width = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '50%' : '25%';
+    const width = useHasLargeText() ? '50%' : '25%';
 
     return (
         <View style={styles.row}>

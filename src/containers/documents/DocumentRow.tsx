@@ -1,5 +1,3 @@
-import { useWindowDimensions, View } from 'react-native';
-
 import { AppText } from '../../components/atoms/AppText';
 import { BAND_TONES } from '../../components/atoms/DaysLeftPill';
 import { DocumentTypeIcon } from '../../components/atoms/DocumentTypeIcon';
@@ -15,9 +13,6 @@ import { useToday } from '../../store/todayStore';
 import { getTemplate } from '../../templates/lookup';
 import type { Tone } from '../../theme/colors';
 import { DocumentNumberLine, getUnmaskedSuffix } from './DocumentNumberLine';
-
-/** Above this font scale the status moves below the title, which would otherwise break inside words. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 /** A status with a `tone` is shown as a pill. */
 function getRowStatus({ status, expiryDate }: IdentityDocument, today: CalendarDate): { label: string; tone?: Tone } {
@@ -37,8 +32,6 @@ function getRowStatus({ status, expiryDate }: IdentityDocument, today: CalendarD
 export function DocumentRow({ document, onPress }: { document: IdentityDocument; onPress(): void }) {
     const { title, country, docNumber, templateId } = document;
     const { label, tone } = getRowStatus(document, useToday());
-    const isStatusInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
-    const status = tone ? <Pill label={label} tone={tone} /> : <AppText variant="hint">{label}</AppText>;
     const numberSuffix = getUnmaskedSuffix(docNumber);
     const spokenNumber = numberSuffix && `ending in ${numberSuffix}`;
 
@@ -47,13 +40,8 @@ export function DocumentRow({ document, onPress }: { document: IdentityDocument;
             aria-label={[title, country && getCountryName(country), spokenNumber, label].filter(Boolean).join(', ')}
             leading={<DocumentTypeIcon docType={getTemplate(templateId).docType} />}
             title={title}
-            subtitle={
-                <>
-                    <DocumentNumberLine document={document} />
-                    {!isStatusInline && <View style={{ alignItems: 'flex-start', marginTop: 4 }}>{status}</View>}
-                </>
-            }
-            trailing={isStatusInline ? status : null}
+            subtitle={<DocumentNumberLine document={document} />}
+            status={tone ? <Pill label={label} tone={tone} /> : <AppText variant="hint">{label}</AppText>}
             onPress={onPress}
         />
     );

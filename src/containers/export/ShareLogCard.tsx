@@ -50,7 +50,7 @@ export function ShareLogCard({ entry }: { entry: ShareLogEntry }) {
                     leading={<IconBadge icon={icon} shape="tile" />}
                     title={entry.documentId ? documentTitle : 'All documents'}
                     subtitle={personName ? `${personName} · ${name}` : name}
-                    trailing={<AppText variant="hint">{formatTime(new Date(entry.at))}</AppText>}
+                    status={<AppText variant="hint">{formatTime(new Date(entry.at))}</AppText>}
                 />
                 <Divider />
                 <View style={styles.details}>

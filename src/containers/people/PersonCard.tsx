@@ -8,6 +8,7 @@ import { DaysLeftPill } from '../../components/atoms/DaysLeftPill';
 import { Icon } from '../../components/atoms/Icon';
 import { Pill } from '../../components/atoms/Pill';
 import { Tappable } from '../../components/atoms/Tappable';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { formatMonthYear } from '../../domain/dateFormat';
 import { getExpiryBand } from '../../domain/expiry';
 import type { ExpiringDocument } from '../../domain/radar';
@@ -28,6 +29,7 @@ interface PersonCardProps {
 
 export function PersonCard({ person, documentCount, nextExpiry, isReadOnly, onOpen, onOpenDocument }: PersonCardProps) {
     const colors = useColors();
+    const hasLargeText = useHasLargeText();
 
     return (
         <DividedCard>
@@ -52,9 +54,9 @@ export function PersonCard({ person, documentCount, nextExpiry, isReadOnly, onOp
             {nextExpiry && (
                 <Tappable
                     onPress={() => onOpenDocument(nextExpiry.document.id)}
-                    style={[styles.row, styles.nextExpiry]}
+                    style={[styles.row, styles.nextExpiry, hasLargeText && styles.stacked]}
                 >
-                    <AppText variant="hint" numberOfLines={2} style={styles.text}>
+                    <AppText variant="hint" numberOfLines={2} style={!hasLargeText && styles.text}>
                         Next: {nextExpiry.document.title}
                     </AppText>
                     {getExpiryBand(nextExpiry.daysLeft) ? (
@@ -71,6 +73,7 @@ export function PersonCard({ person, documentCount, nextExpiry, isReadOnly, onOp
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
     nextExpiry: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 10 },
+    stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 4 },
     text: { flex: 1 },
     readOnly: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 2 },
 });

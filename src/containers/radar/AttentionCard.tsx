@@ -4,6 +4,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Avatar } from '../../components/atoms/Avatar';
 import { BrandGradient } from '../../components/atoms/BrandGradient';
 import { Tappable } from '../../components/atoms/Tappable';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { formatDate, formatWeekdayDate } from '../../domain/dateFormat';
 import { formatDaysLeft, formatOwnedTitle } from '../../domain/labels';
 import type { ExpiringDocument } from '../../domain/radar';
@@ -16,6 +17,17 @@ export function AttentionCard({ entry, onPress }: { entry: ExpiringDocument; onP
     const title = formatOwnedTitle(person, document.title);
     const daysText = formatDaysLeft(daysLeft);
     const [figure, ...unitWords] = daysText.split(' ');
+    const hasLargeText = useHasLargeText();
+    const description = (
+        <View>
+            <AppText variant="heading" color={onBrand}>
+                {title}
+            </AppText>
+            <AppText variant="hint" color={onBrand}>
+                {daysLeft < 0 ? `Expired ${formatDate(expiryDate)}` : `Expires ${formatWeekdayDate(expiryDate)}`}
+            </AppText>
+        </View>
+    );
 
     return (
         <Tappable aria-label={`Next needing attention: ${title}, ${daysText}`} onPress={onPress} style={styles.card}>
@@ -25,16 +37,7 @@ export function AttentionCard({ entry, onPress }: { entry: ExpiringDocument; onP
                 </AppText>
                 <View style={styles.row}>
                     <Avatar person={person} size={48} ringColor={onBrand} />
-                    <View style={styles.text}>
-                        <AppText variant="heading" color={onBrand} numberOfLines={3}>
-                            {title}
-                        </AppText>
-                        <AppText variant="hint" color={onBrand}>
-                            {daysLeft < 0
-                                ? `Expired ${formatDate(expiryDate)}`
-                                : `Expires ${formatWeekdayDate(expiryDate)}`}
-                        </AppText>
-                    </View>
+                    <View style={styles.text}>{!hasLargeText && description}</View>
                     <View style={styles.figure}>
                         <AppText
                             variant={daysLeft === 0 ? 'heading' : 'figure'}
@@ -50,6 +53,7 @@ export function AttentionCard({ entry, onPress }: { entry: ExpiringDocument; onP
                         )}
                     </View>
                 </View>
+                {hasLargeText && description}
             </BrandGradient>
         </Tappable>
     );

@@ -6,6 +6,7 @@ import { Card } from '../../components/atoms/Card';
 import { DaysLeftPill } from '../../components/atoms/DaysLeftPill';
 import { Flag } from '../../components/atoms/Flag';
 import { ListRow } from '../../components/molecules/ListRow';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { formatDaysLeft, formatOwnedTitle } from '../../domain/labels';
 import type { ExpiringDocument } from '../../domain/radar';
 import { useColors } from '../../theme/theme';
@@ -18,6 +19,7 @@ export function RadarChip({
     onPress(): void;
 }) {
     const colors = useColors();
+    const hasLargeText = useHasLargeText();
     const isRenewing = document.status === 'renewing';
 
     return (
@@ -32,14 +34,18 @@ export function RadarChip({
                         <AppText variant="hint" numberOfLines={1} style={styles.name}>
                             {person.name}
                         </AppText>
+                    </View>
+                }
+                status={
+                    <View style={[styles.status, hasLargeText && styles.stackedStatus]}>
+                        <DaysLeftPill daysLeft={daysLeft} />
                         {isRenewing && (
-                            <AppText variant="badge" color={colors.primary} maxFontSizeMultiplier={1.3}>
+                            <AppText variant="badge" color={colors.primary} maxFontSizeMultiplier={1.5}>
                                 Renewing
                             </AppText>
                         )}
                     </View>
                 }
-                trailing={<DaysLeftPill daysLeft={daysLeft} />}
                 onPress={onPress}
             />
         </Card>
@@ -50,4 +56,6 @@ const styles = StyleSheet.create({
     card: { marginTop: 8 },
     subtitle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     name: { flexShrink: 1 },
+    status: { alignItems: 'center', gap: 2 },
+    stackedStatus: { alignItems: 'flex-start' },
 });

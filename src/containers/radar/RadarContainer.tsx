@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { Suspense, useMemo } from 'react';
 
 import { ShieldCheckIcon, SuitcaseIcon } from '../../assets/icons';
 import { DocumentsIllustration } from '../../assets/illustrations/DocumentsIllustration';
@@ -73,7 +73,10 @@ export function RadarContainer(props: RadarContainerProps) {
                 bottomNotices={
                     <>
                         <LockOfferNotice />
-                        <BackupNotice onOpenBackup={props.onOpenBackup} />
+                        {/* Its queries are not preloaded, and must not delay the rest of Radar. */}
+                        <Suspense>
+                            <BackupNotice onOpenBackup={props.onOpenBackup} />
+                        </Suspense>
                     </>
                 }
                 onOpenDocument={props.onOpenDocument}

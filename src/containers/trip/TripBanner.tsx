@@ -18,7 +18,7 @@ export function TripBanner({ title, message, children }: { title: string; messag
                 <Icon source={AirplaneIcon} size={128} color={onBrand} />
             </View>
             {children}
-            <AppText variant="title" role="heading" color={onBrand} maxFontSizeMultiplier={1.5}>
+            <AppText variant="title" role="heading" color={onBrand}>
                 {title}
             </AppText>
             <AppText variant="hint" color={onBrand}>

@@ -11,9 +11,8 @@ import { ListRow } from '../../../components/molecules/ListRow';
 import { Notice } from '../../../components/molecules/Notice';
 import { RELATION_LABELS } from '../../../domain/labels';
 import { INITIAL_SELF } from '../../../domain/people';
-import { canAddPerson, FREE_PERSON_LIMIT } from '../../../domain/tierLimits';
-import { useEntitlement } from '../../../store/entitlement';
-import { usePeople, useReadOnlyPersonIds } from '../../../store/people';
+import { FREE_PERSON_LIMIT } from '../../../domain/tierLimits';
+import { useCanAddPerson, usePeople, useReadOnlyPersonIds } from '../../../store/people';
 import { StepLayout, type StepProps } from './StepLayout';
 
 interface PersonStepProps extends StepProps {
@@ -34,7 +33,7 @@ export function PersonStep({
 }: PersonStepProps) {
     const people = usePeople();
     const readOnlyPersonIds = useReadOnlyPersonIds();
-    const hasCapacity = canAddPerson(people.length, useEntitlement().isPro);
+    const canAddPerson = useCanAddPerson();
     const [chosenId, setChosenId] = useState(initialPersonId);
     /** The people who existed when "Add a person" was pressed. */
     const [earlierIds, setEarlierIds] = useState<string[] | null>(null);
@@ -49,7 +48,7 @@ export function PersonStep({
     function addPerson() {
         setChosenId(selectedId);
         setEarlierIds(people.map(({ id }) => id));
-        if (hasCapacity) onAddPerson();
+        if (canAddPerson) onAddPerson();
         else onUpgrade('addPerson');
     }
 
@@ -69,7 +68,7 @@ export function PersonStep({
                             title={person.name}
                             subtitle="Read-only on the free plan"
                             leading={<Avatar person={person} />}
-                            trailing={<Pill label="Pro" tone="accent" />}
+                            status={<Pill label="Pro" tone="accent" />}
                             onPress={() => onUpgrade('readOnly')}
                         />
                     ) : (
@@ -90,10 +89,10 @@ export function PersonStep({
                 <ListRow
                     title="Add a person"
                     subtitle={
-                        hasCapacity ? 'A partner, child or parent' : `The free plan covers ${FREE_PERSON_LIMIT} people`
+                        canAddPerson ? 'A partner, child or parent' : `The free plan covers ${FREE_PERSON_LIMIT} people`
                     }
                     leading={<IconBadge icon={UserPlusIcon} shape="ring" />}
-                    trailing={hasCapacity ? undefined : <Pill label="Pro" tone="accent" />}
+                    status={!canAddPerson && <Pill label="Pro" tone="accent" />}
                     onPress={addPerson}
                 />
             </Card>
