@@ -2,7 +2,7 @@ import { useServices } from '../services/useServices';
 import { showError } from './errorStore';
 import { showSuccess } from './snackbarStore';
 
-const CLIPBOARD_TIMEOUT_SECONDS = 60;
+export const CLIPBOARD_TIMEOUT_SECONDS = 60;
 
 /** Returns a function that copies `text` to the expiring clipboard and names `label` in the snackbar. */
 export function useCopyText(): (text: string, label: string) => void {

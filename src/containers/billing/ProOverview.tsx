@@ -2,10 +2,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CloudSyncIcon, GroupIcon, ShieldCheckIcon } from '../../assets/icons';
 import { FamilyIllustration } from '../../assets/illustrations/FamilyIllustration';
-import { AppText } from '../../components/atoms/AppText';
 import { IconBadge } from '../../components/atoms/IconBadge';
 import { ListRow } from '../../components/molecules/ListRow';
-import { useColors } from '../../theme/theme';
+import { StepIntro } from '../../components/molecules/StepIntro';
 
 const ILLUSTRATION_WINDOW_FRACTION = 0.21;
 
@@ -16,20 +15,15 @@ const BENEFITS = [
 ];
 
 export function ProOverview({ title, message }: { title: string; message: string }) {
-    const colors = useColors();
     const windowHeight = useWindowDimensions().height;
 
     return (
         <View style={styles.container}>
-            <View style={styles.illustration}>
-                <FamilyIllustration height={windowHeight * ILLUSTRATION_WINDOW_FRACTION} />
-            </View>
-            <AppText variant="title" role="heading" isCentered>
-                {title}
-            </AppText>
-            <AppText color={colors.textSecondary} isCentered>
-                {message}
-            </AppText>
+            <StepIntro
+                illustration={<FamilyIllustration height={windowHeight * ILLUSTRATION_WINDOW_FRACTION} />}
+                title={title}
+                message={message}
+            />
             <View style={styles.benefits}>
                 {BENEFITS.map(({ icon, ...text }) => (
                     <ListRow
@@ -46,7 +40,6 @@ export function ProOverview({ title, message }: { title: string; message: string
 
 const styles = StyleSheet.create({
     container: { flexGrow: 1, justifyContent: 'center', gap: 4 },
-    illustration: { alignItems: 'center', marginBottom: 8 },
     benefits: { alignSelf: 'center', width: '100%', maxWidth: 320, marginTop: 8 },
     benefit: { paddingHorizontal: 0, paddingVertical: 6 },
 });

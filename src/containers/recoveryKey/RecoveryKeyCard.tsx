@@ -7,11 +7,10 @@ import { AppText } from '../../components/atoms/AppText';
 import { Card, Divider } from '../../components/atoms/Card';
 import { useServices } from '../../services/useServices';
 import { showError } from '../../store/errorStore';
+import { CLIPBOARD_TIMEOUT_SECONDS } from '../../store/useCopyText';
 import { formatRecoveryKey, getKeyGroups, type RecoveryKey } from '../../sync/keys/recoveryKey';
 import { RADII } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-
-const CLIPBOARD_TIMEOUT_MS = 60_000;
 
 export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
     const styles = useStyles();
@@ -21,7 +20,7 @@ export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
 
     function copyKey() {
         clipboard
-            .copyText(formatRecoveryKey(recoveryKey), CLIPBOARD_TIMEOUT_MS)
+            .copyText(formatRecoveryKey(recoveryKey), CLIPBOARD_TIMEOUT_SECONDS * 1000)
             .then(() => setIsCopied(true), showError);
     }
 
@@ -47,7 +46,7 @@ export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
             </View>
             <Divider />
             <ActionButton
-                label={isCopied ? 'Copied for 60 seconds' : 'Copy key'}
+                label={isCopied ? `Copied for ${CLIPBOARD_TIMEOUT_SECONDS} seconds` : 'Copy key'}
                 variant="text"
                 icon={isCopied ? CheckIcon : CopyIcon}
                 onPress={copyKey}
