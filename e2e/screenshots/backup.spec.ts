@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, openTab, pressButton, test } from '../support/fixtures';
+import { confirmNewKey } from '../support/recoveryKey';
 
 const FIXTURE = readFileSync('test/fixtures/v1/backup.validay');
 const KEY_TEXT = readFileSync('test/fixtures/v1/backupKey.txt', 'utf8');
@@ -35,16 +36,6 @@ async function pauseCipher(page: Page, method: 'encrypt' | 'decrypt', allowedCal
     );
 
     return () => page.evaluate(() => globalThis.resumeCipher());
-}
-
-async function confirmNewKey(page: Page) {
-    const readGroup = async (label: RegExp) => (await page.getByLabel(label).getAttribute('aria-label')).split(':')[1];
-    const groups = [await readGroup(/^Group 3:/), await readGroup(/^Group 8:/)];
-
-    await pressButton(page, 'I’ve saved it');
-    await page.getByLabel('Group 3', { exact: true }).fill(groups[0]);
-    await page.getByLabel('Group 8', { exact: true }).fill(groups[1]);
-    await pressButton(page, 'Confirm key');
 }
 
 async function deleteDocument(page: Page, name: RegExp) {

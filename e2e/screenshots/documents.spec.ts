@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { openApp, openTab, pressButton, test } from '../support/fixtures';
-
-const LONG_NAME = 'Maria de los Ángeles Fernández-Villaverde Wolfeschlegelstein';
+import { addFourthPerson } from '../support/people';
 
 async function openSampleDocument(page: Page, rowName: RegExp) {
     await openApp(page, { hasSampleFamily: true });
@@ -80,11 +79,7 @@ test('renewal history', async ({ page }) => {
 
 test('a read-only document', async ({ page }) => {
     await openApp(page, { hasSampleFamily: true });
-    await openTab(page, 'People');
-    await pressButton(page, 'Add person');
-    await pressButton(page, 'Subscribe');
-    await page.getByLabel('Name').fill(LONG_NAME);
-    await pressButton(page, 'Save');
+    await addFourthPerson(page);
     await openTab(page, 'Documents');
     await pressButton(page, 'Add a document');
     await page.getByRole('radio', { name: /^Maria/ }).click();

@@ -1,7 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, openTab, pressButton, test } from '../support/fixtures';
-
-const LONG_NAME = 'Maria de los Ángeles Fernández-Villaverde Wolfeschlegelstein';
+import { addFourthPerson, LONG_NAME } from '../support/people';
 
 test('People on a fresh install', async ({ page }) => {
     await openApp(page);
@@ -30,11 +29,7 @@ test('People', async ({ page }) => {
 
 test('People after a downgrade', async ({ page }) => {
     await openApp(page, { hasSampleFamily: true });
-    await openTab(page, 'People');
-    await pressButton(page, 'Add person');
-    await pressButton(page, 'Subscribe');
-    await page.getByLabel('Name').fill(LONG_NAME);
-    await pressButton(page, 'Save');
+    await addFourthPerson(page);
     await expect(page.getByText(`${LONG_NAME} added`)).toBeVisible();
     await expect(page.getByText(`${LONG_NAME} added`)).toBeHidden();
     await page.evaluate(() => validayDev.services.billing.setSubscribed(false));

@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { TEST_WEBDAV_LOGIN } from '../../dev/fakeSyncProviders';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, openTab, pressButton, test } from '../support/fixtures';
+import { confirmNewKey } from '../support/recoveryKey';
+import { openModifiedSample } from '../support/sampleFamily';
 
 const SYNC_TIMEOUT_MS = 60_000;
 
@@ -21,19 +23,6 @@ async function openSyncSetup(page: Page) {
 
 function setCloudMode(page: Page, mode: string) {
     return page.evaluate((newMode) => void (validayDev.services.syncProviders.cloud.mode = newMode), mode);
-}
-
-async function confirmNewKey(page: Page, beforeConfirming = async () => {}) {
-    const groups = new Map<number, string>();
-
-    for (const number of [3, 8]) {
-        groups.set(number, (await page.getByLabel(`Group ${number}:`).getAttribute('aria-label')).split(':')[1]);
-    }
-
-    await pressButton(page, 'I’ve saved it');
-    await beforeConfirming();
-    for (const [number, text] of groups) await page.getByLabel(`Group ${number}`).fill(text);
-    await pressButton(page, 'Confirm key');
 }
 
 async function captureAfterSync(page: Page, heading: string, name: string) {
@@ -125,19 +114,11 @@ test('sync status', async ({ page }) => {
 });
 
 test('sync notices', async ({ page }) => {
-    await openApp(page, { hasSampleFamily: true });
-    await page.evaluate(async () => {
-        const connection = await validayDev.services.sqliteDriver.openDatabase(new Uint8Array(32));
-
-        await connection.runAsync(
-            `UPDATE documents SET replacesId = 'renewed' WHERE id IN
-             (SELECT id FROM documents WHERE templateId LIKE '%passport' AND status != 'archived' LIMIT 2)`
-        );
-        await connection.runAsync(
-            `INSERT INTO settings SELECT 'restoredPersonIds', json_array(id) FROM people WHERE NOT isSelf LIMIT 1`
-        );
-    });
-    await openApp(page);
+    await openModifiedSample(page, [
+        `UPDATE documents SET replacesId = 'renewed' WHERE id IN
+             (SELECT id FROM documents WHERE templateId LIKE '%passport' AND status != 'archived' LIMIT 2)`,
+        `INSERT INTO settings SELECT 'restoredPersonIds', json_array(id) FROM people WHERE NOT isSelf LIMIT 1`,
+    ]);
     await captureScreen(page, 'sync-notices');
     await pressButton(page, 'Choose which stays');
     await captureScreen(page, 'sync-renewal-conflict');
