@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, pressControl, renderApp, simulateAbsence } from '../support/renderApp';
+import { fillField, openTab, pressButton, pressControl, renderApp, simulateAbsence } from '../support/renderApp';
 import { addDocument, addPerson } from '../support/testRecords';
 import { createTestContext, createTestServices } from '../support/testServices';
 
@@ -62,6 +62,16 @@ describe('Radar', () => {
 });
 
 describe('default reminders', () => {
+    it('saves an offset that was typed but not added', async () => {
+        await renderApp();
+        await openTab('Settings');
+        await pressButton(/^Default reminders/);
+        await fillField('Another number of days', '45');
+        await pressButton('Save');
+
+        expect(await screen.findByText(/^180, 90, 45, 30/)).toBeOnTheScreen();
+    });
+
     it('applies a new offset to saved documents on request', async () => {
         const { reminders } = await renderAppWithPassport('2027-01-30');
 

@@ -7,6 +7,7 @@ import { connectSync } from '../../src/sync/connection';
 import { setCurrentKey } from '../../src/sync/keys/keyring';
 import { formatRecoveryKey } from '../../src/sync/keys/recoveryKey';
 import { fillField, openTab, pressButton, pressControl, renderApp, simulateAbsence } from '../support/renderApp';
+import { pressSystemBack } from '../support/systemBack';
 import { BACKUP_KEY, OTHER_KEY, saveBackup } from '../support/testBackups';
 import { addDocument, addPerson, setPro, storeTestPage } from '../support/testRecords';
 import { createTestContext } from '../support/testServices';
@@ -89,6 +90,18 @@ describe('Backup', () => {
         expect(services.backupFiles.savedFiles).toHaveLength(1);
     });
 
+    it('returns one step of the key creation for each system back action', async () => {
+        await openBackupScreen((await createPhone()).services);
+        await pressButton('Back up now');
+        await pressButton('I’ve saved it');
+
+        await pressSystemBack();
+        expect(screen.getByText('Save your recovery key')).toBeOnTheScreen();
+
+        await pressSystemBack();
+        expect(await screen.findByRole('button', { name: 'Back up now' })).toBeOnTheScreen();
+    });
+
     it('says that a backup was not saved when storage is full', async () => {
         const { services } = await createPhone();
 
@@ -168,7 +181,52 @@ describe('the backup reminder on Radar', () => {
     });
 });
 
+describe('Sync', () => {
+    async function openSyncStatus() {
+        const { context, services } = await createPhone();
+
+        await setPro(context);
+        await connectSync(context, { provider: 'icloud' }, BACKUP_KEY);
+        await renderApp(services);
+        await openTab('Settings');
+        await pressButton(/^Sync status/);
+        await screen.findByText('Up to date');
+
+        return services;
+    }
+
+    it('shows the result of a run that merged nothing', async () => {
+        const { syncProviders } = await openSyncStatus();
+
+        syncProviders.cloud.mode = 'notSignedIn';
+        await pressButton('Sync now');
+
+        expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+    });
+
+    it('returns one setup step for each system back action', async () => {
+        await openSyncStatus();
+        await pressButton(/^Change cloud or login/);
+        await pressControl('radio', /^WebDAV/);
+        await pressButton('Continue');
+
+        await pressSystemBack();
+        expect(screen.getByText('Choose your cloud')).toBeOnTheScreen();
+
+        await pressSystemBack();
+        expect(screen.getByText('Up to date')).toBeOnTheScreen();
+    });
+});
+
 describe('Restore', () => {
+    it('returns from the key to the file choice on the system back action', async () => {
+        await pickOnFreshInstall(await saveBackup((await createPhone()).context));
+        await screen.findByLabelText('Recovery key');
+        await pressSystemBack();
+
+        expect(screen.getByRole('button', { name: 'Choose backup file' })).toBeOnTheScreen();
+    });
+
     it('brings the documents to Radar on a fresh install', async () => {
         const services = await pickOnFreshInstall(await saveBackup((await createPhone()).context));
 

@@ -1,41 +1,23 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { PlusIcon } from '../../assets/icons';
 import { formatCount } from '../../domain/labels';
-import { normalizeReminderOffsets, parseReminderOffset, validateReminderOffsets } from '../../domain/reminderOffsets';
+import { normalizeReminderOffsets } from '../../domain/reminderOffsets';
 import { ChoiceChip } from '../atoms/ChoiceChip';
 import { IconButton } from '../atoms/IconButton';
 import { TextField } from './TextField';
+import type { ReminderOffsetsInput } from './useReminderOffsetsInput';
 
 const SUGGESTED_OFFSETS = [365, 270, 180, 90, 60, 30, 14, 7, 1, 0];
 
 interface ReminderOffsetsEditorProps {
-    offsets: number[];
-    onChange(offsets: number[]): void;
+    input: ReminderOffsetsInput;
+    inputRef?: Ref<TextInput>;
 }
 
-export function ReminderOffsetsEditor({ offsets, onChange }: ReminderOffsetsEditorProps) {
-    const [customText, setCustomText] = useState('');
-    const [error, setError] = useState<string | null>(null);
-
-    function applyOffsets(candidateOffsets: number[]): boolean {
-        const newOffsets = normalizeReminderOffsets(candidateOffsets);
-        const message = validateReminderOffsets(newOffsets);
-
-        setError(message);
-        if (!message) onChange(newOffsets);
-
-        return !message;
-    }
-
-    function toggleOffset(offset: number) {
-        applyOffsets(offsets.includes(offset) ? offsets.filter((other) => other !== offset) : [...offsets, offset]);
-    }
-
-    function addCustomOffset() {
-        if (customText.trim() !== '' && applyOffsets([...offsets, parseReminderOffset(customText)])) setCustomText('');
-    }
+export function ReminderOffsetsEditor({ input, inputRef }: ReminderOffsetsEditorProps) {
+    const { offsets, text, error, toggleOffset, changeText, commitText } = input;
 
     return (
         <View style={styles.editor}>
@@ -51,15 +33,16 @@ export function ReminderOffsetsEditor({ offsets, onChange }: ReminderOffsetsEdit
                 ))}
             </View>
             <TextField
+                ref={inputRef}
                 label="Another number of days"
                 placeholder="For example 45"
                 keyboardType="number-pad"
                 returnKeyType="done"
-                value={customText}
+                value={text}
                 error={error}
-                onChangeText={setCustomText}
-                onBlur={addCustomOffset}
-                trailing={<IconButton icon={PlusIcon} label="Add reminder" onPress={addCustomOffset} />}
+                onChangeText={changeText}
+                onBlur={commitText}
+                trailing={<IconButton icon={PlusIcon} label="Add reminder" onPress={commitText} />}
             />
         </View>
     );

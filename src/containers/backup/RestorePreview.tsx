@@ -8,6 +8,7 @@ import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { Section } from '../../components/molecules/Section';
 import { type DeletedItem, groupRecords } from '../../sync/backup/restorePlan';
 import type { VerifiedBackup } from '../../sync/backup/verifyBackup';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 import { formatBackupTime } from './backupLabels';
 import { DeletedItemRow } from './DeletedItemRow';
 import { SummaryCard } from './SummaryCard';
@@ -23,6 +24,8 @@ export function RestorePreview({ backup, deletedItems, onBack, onConfirm }: Rest
     const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
     const { people, documents, pages } = groupRecords(backup.records);
     const isAllSelected = selectedIds.size === deletedItems.length;
+
+    useBackInterceptor(onBack);
 
     function toggleItem(id: string) {
         const newIds = new Set(selectedIds);

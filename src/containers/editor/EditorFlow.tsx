@@ -1,4 +1,4 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -9,8 +9,9 @@ import { useSaveDraft } from '../../store/draft/draftSession';
 import { discardDraft, updateDraft, useDraftStore } from '../../store/draft/draftStore';
 import { useRequestReminderPermission } from '../../store/reminders';
 import { showSuccess } from '../../store/snackbarStore';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 import { EditorStep } from './EditorStep';
-import type { Detour } from './steps/StepLayout';
+import type { Substep } from './steps/StepLayout';
 
 const SUCCESS_MESSAGES = {
     add: 'Document saved',
@@ -31,7 +32,8 @@ export function EditorFlow({ initialDraft, ...navigation }: EditorNavigation & {
     const storedDraft = useDraftStore(({ draft }) => (draft?.documentId === initialDraft.documentId ? draft : null));
     // The last draft stays on screen between its removal from the store and the navigation.
     const [draft, setDraft] = useState(initialDraft);
-    const [detour, setDetour] = useState<Detour | null>(null);
+    const [substep, setSubstep] = useState<Substep | null>(null);
+    const [isCountryListOpen, setIsCountryListOpen] = useState(false);
     const [leaveState, setLeaveState] = useState<'staying' | 'confirming' | 'leaving'>('staying');
     const isFocused = useIsFocused();
     const save = useSaveDraft();
@@ -50,7 +52,8 @@ export function EditorFlow({ initialDraft, ...navigation }: EditorNavigation & {
     }
 
     function goBack() {
-        if (detour) setDetour(null);
+        if (isCountryListOpen) setIsCountryListOpen(false);
+        else if (substep) setSubstep(null);
         else if (previousStep) updateDraft((currentDraft) => ({ ...currentDraft, step: previousStep }));
         else requestClose();
     }
@@ -63,7 +66,7 @@ export function EditorFlow({ initialDraft, ...navigation }: EditorNavigation & {
         requestReminderPermission.mutate();
     });
 
-    usePreventRemove(isOpen && isFocused, goBack);
+    useBackInterceptor(goBack, isOpen && isFocused);
 
     useEffect(() => {
         if (!isOpen && isFocused) leaveScreen();
@@ -73,10 +76,12 @@ export function EditorFlow({ initialDraft, ...navigation }: EditorNavigation & {
         <>
             <EditorStep
                 draft={draft}
-                detour={detour}
+                substep={substep}
+                isCountryListOpen={isCountryListOpen}
                 isSaving={save.isPending}
-                onDetour={setDetour}
-                onBack={detour || previousStep ? goBack : undefined}
+                onToggleCountryList={setIsCountryListOpen}
+                onSubstepChange={setSubstep}
+                onBack={substep || previousStep ? goBack : undefined}
                 onClose={requestClose}
                 onSave={(details) => save.mutate({ draft, details })}
                 onAddPerson={navigation.onAddPerson}

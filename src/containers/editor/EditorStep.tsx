@@ -12,22 +12,24 @@ import { ReviewStep } from './review/ReviewStep';
 import { MethodStep } from './steps/MethodStep';
 import { PersonStep } from './steps/PersonStep';
 import { ReadingStep } from './steps/ReadingStep';
-import type { Detour, StepProps } from './steps/StepLayout';
+import type { Substep, StepProps } from './steps/StepLayout';
 import { TemplateStep } from './steps/TemplateStep';
 import { usePageProgress } from './usePageProgress';
 import { findDraftPerson, useCombinedScans } from './useResolvedDraft';
 
 interface EditorStepProps extends StepProps {
-    detour: Detour | null;
+    substep: Substep | null;
+    isCountryListOpen: boolean;
     isSaving: boolean;
-    onDetour(detour: Detour | null): void;
+    onToggleCountryList(isOpen: boolean): void;
+    onSubstepChange(substep: Substep | null): void;
     onSave(details: DraftDetails): void;
     onAddPerson(): void;
     onUpgrade(reason: 'addPerson' | 'readOnly'): void;
 }
 
 /** Renders the draft's step. Before the review, it asks for the template or the person if the scans did not tell. */
-export function EditorStep({ draft, detour, onDetour, onBack, onClose, ...props }: EditorStepProps) {
+export function EditorStep({ draft, substep, onSubstepChange, onBack, onClose, ...props }: EditorStepProps) {
     const context = useOperationContext();
     const scans = useCombinedScans(draft);
     const progress = usePageProgress(draft);
@@ -36,13 +38,13 @@ export function EditorStep({ draft, detour, onDetour, onBack, onClose, ...props 
     const person = draftPerson && !readOnlyPersonIds.has(draftPerson.id) ? draftPerson : undefined;
     const { templateId } = draft;
     const stepProps = { draft, onBack, onClose };
-    const step = detour ?? draft.step;
+    const step = substep ?? draft.step;
 
     function completeStep(nextStep: DraftStep, changes: Partial<Draft> = {}) {
-        const applyChange = detour === null || detour === 'camera' ? updateDraft : editDraft;
+        const applyChange = substep === null || substep === 'camera' ? updateDraft : editDraft;
 
         applyChange((current) => ({ ...current, ...changes, step: current.step === 'review' ? 'review' : nextStep }));
-        onDetour(null);
+        onSubstepChange(null);
     }
 
     function selectTemplate(choice: TemplateChoice) {
@@ -66,7 +68,14 @@ export function EditorStep({ draft, detour, onDetour, onBack, onClose, ...props 
     }
 
     if (step === 'template' || (step === 'review' && !templateId)) {
-        return <TemplateStep {...stepProps} onSelect={selectTemplate} />;
+        return (
+            <TemplateStep
+                {...stepProps}
+                isCountryListOpen={props.isCountryListOpen}
+                onToggleCountryList={props.onToggleCountryList}
+                onSelect={selectTemplate}
+            />
+        );
     }
 
     if (step === 'person' || !person) {
@@ -88,7 +97,7 @@ export function EditorStep({ draft, detour, onDetour, onBack, onClose, ...props 
             scans={scans}
             person={person}
             isSaving={props.isSaving}
-            onDetour={onDetour}
+            onSubstepChange={onSubstepChange}
             onSave={props.onSave}
         />
     );

@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { EditableBox } from './EditableBox';
 import { MaskedPage } from './MaskedPage';
-import type { DraftPage } from './useExportDraft';
+import type { ExportPage } from './useExportDraft';
 
 /** Keeps the handles of a box at the page's edge inside the gesture's area. */
 const CANVAS_PADDING = 16;
@@ -16,7 +16,7 @@ const MAX_WINDOW_HEIGHT_FRACTION = 0.5;
 const MIN_DRAG_DISTANCE = 6;
 
 interface BoxEditorProps {
-    page: DraftPage;
+    page: ExportPage;
     selectedIndex: number | null;
     onSelect(index: number | null): void;
     onChange(selection: BoxSelection): void;

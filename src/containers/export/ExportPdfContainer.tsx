@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { WarningTriangleIcon } from '../../assets/icons';
@@ -16,41 +15,24 @@ import { useExportDraft } from './useExportDraft';
 
 type ExportStep = { name: 'options' } | { name: 'preview' } | { name: 'review'; pageId: string };
 
-/** Turns the system's back action into `onBack` while it is mounted. */
-function BackInterceptor({ onBack }: { onBack(): void }) {
-    usePreventRemove(true, onBack);
-
-    return null;
-}
-
 function ExportSteps({ document, pages, onClose }: { document: IdentityDocument; pages: Page[]; onClose(): void }) {
     const draft = useExportDraft(document, pages);
     const [step, setStep] = useState<ExportStep>({ name: 'options' });
-    const showOptions = () => setStep({ name: 'options' });
     const showPage = (pageId?: string) => setStep(pageId ? { name: 'review', pageId } : { name: 'options' });
     const reviewedPage = step.name === 'review' ? draft.includedPages.find(({ id }) => id === step.pageId) : undefined;
 
-    if (!reviewedPage && step.name !== 'preview') {
-        return (
-            <ExportOptions
-                documentId={document.id}
-                draft={draft}
-                onOpenPreview={() => setStep({ name: 'preview' })}
-                onReviewPage={showPage}
-                onClose={onClose}
-            />
-        );
-    }
+    if (reviewedPage)
+        return <PageReview key={reviewedPage.id} draft={draft} page={reviewedPage} onShowPage={showPage} />;
+    if (step.name === 'preview') return <FullPreview draft={draft} onBack={() => setStep({ name: 'options' })} />;
 
     return (
-        <>
-            <BackInterceptor onBack={showOptions} />
-            {reviewedPage ? (
-                <PageReview key={reviewedPage.id} draft={draft} page={reviewedPage} onShowPage={showPage} />
-            ) : (
-                <FullPreview draft={draft} onBack={showOptions} />
-            )}
-        </>
+        <ExportOptions
+            documentId={document.id}
+            draft={draft}
+            onOpenPreview={() => setStep({ name: 'preview' })}
+            onReviewPage={showPage}
+            onClose={onClose}
+        />
     );
 }
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/atoms/AppText';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { useColors } from '../../theme/theme';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 import { layoutDraftSheets, SheetPreview } from './SheetPreview';
 import type { ExportDraft } from './useExportDraft';
 
@@ -14,6 +15,8 @@ export function FullPreview({ draft, onBack }: { draft: ExportDraft; onBack(): v
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const sheetWidth = useWindowDimensions().width - 2 * SHEET_GAP;
+
+    useBackInterceptor(onBack);
 
     return (
         <ScreenLayout header={{ title: 'Preview', onBack }} isScrollable={false}>

@@ -7,7 +7,7 @@ import type { Frame } from '../../domain/image';
 import { useColors } from '../../theme/theme';
 import { TEXT_STYLES } from '../../theme/typography';
 import { PageImage } from '../shared/PageImage';
-import type { DraftPage } from './useExportDraft';
+import type { ExportPage } from './useExportDraft';
 
 interface PageOverlayProps {
     size: ImageSize;
@@ -38,7 +38,7 @@ export function PageOverlay({ size, boxes = [], watermark }: PageOverlayProps) {
 }
 
 interface MaskedPageProps {
-    page: DraftPage;
+    page: ExportPage;
     width: number;
     watermark: string | null;
     /** Dims the page while its boxes are not known yet. */

@@ -6,14 +6,15 @@ import { ActionButton } from '../../components/atoms/ActionButton';
 import { ConfirmDialog } from '../../components/molecules/MessageDialog';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { addCenteredBox, type BoxSelection } from '../../domain/export/boxEditing';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 import { BoxEditor } from './BoxEditor';
 import { PageStrip } from './PageStrip';
 import { ReviewNotice } from './ReviewNotice';
-import type { DraftPage, ExportDraft } from './useExportDraft';
+import type { ExportPage, ExportDraft } from './useExportDraft';
 
 interface PageReviewProps {
     draft: ExportDraft;
-    page: DraftPage;
+    page: ExportPage;
     /** Without `pageId`, ends the review. */
     onShowPage(pageId?: string): void;
 }
@@ -26,6 +27,8 @@ export function PageReview({ draft, page, onShowPage }: PageReviewProps) {
     const isKnownWithoutNumber = page.recognitionStatus === 'success' && page.suggestedBoxes.length === 0;
     const otherPages = unconfirmedPages.filter(({ id }) => id !== page.id);
     const nextPage = otherPages.find(({ pageNumber }) => pageNumber > page.pageNumber) ?? otherPages[0];
+
+    useBackInterceptor(() => onShowPage());
 
     function changeBoxes(selection: BoxSelection) {
         setSelectedIndex(selection.selectedIndex);

@@ -6,10 +6,10 @@ import { Icon } from '../../components/atoms/Icon';
 import { Tappable } from '../../components/atoms/Tappable';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/theme';
-import type { DraftPage } from './useExportDraft';
+import type { ExportPage } from './useExportDraft';
 
 interface PageStripProps {
-    pages: DraftPage[];
+    pages: ExportPage[];
     currentPageId: string;
     onSelect(pageId: string): void;
 }

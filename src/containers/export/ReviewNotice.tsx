@@ -1,10 +1,10 @@
 import { SearchIcon, SparksIcon, WarningTriangleIcon } from '../../assets/icons';
 import { Notice } from '../../components/molecules/Notice';
 import { formatCount } from '../../domain/labels';
-import type { DraftPage } from './useExportDraft';
+import type { ExportPage } from './useExportDraft';
 
 /** What recognition found on `page`, and what the user still has to look for. */
-export function ReviewNotice({ page }: { page: DraftPage }) {
+export function ReviewNotice({ page }: { page: ExportPage }) {
     if (page.recognitionStatus === 'pending') {
         return <Notice icon={SearchIcon} title="Looking for the number" message="The page is read on this phone." />;
     }

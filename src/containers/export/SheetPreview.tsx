@@ -11,7 +11,7 @@ import {
 import { getDeviceSheetSize } from '../../store/pdfExport';
 import type { TextVariant } from '../../theme/typography';
 import { MaskedPage, PageOverlay } from './MaskedPage';
-import type { DraftPage, ExportDraft } from './useExportDraft';
+import type { ExportPage, ExportDraft } from './useExportDraft';
 
 const { margin, blockGap, columnGap, lineHeight, captionSize, valueSize, titleSize } = PDF_METRICS;
 
@@ -19,7 +19,7 @@ const FONT_SIZES = { title: titleSize, label: valueSize, hint: captionSize } sat
     Record<TextVariant, number>
 >;
 
-export function layoutDraftSheets({ content, includedPages }: ExportDraft): PdfBlock<DraftPage>[][] {
+export function layoutDraftSheets({ content, includedPages }: ExportDraft): PdfBlock<ExportPage>[][] {
     return layoutSheets(content, includedPages, getDeviceSheetSize());
 }
 
@@ -38,7 +38,7 @@ function SheetText({ variant, children }: { variant: keyof typeof FONT_SIZES; ch
     );
 }
 
-function SheetBlock({ block, draft }: { block: PdfBlock<DraftPage>; draft: ExportDraft }) {
+function SheetBlock({ block, draft }: { block: PdfBlock<ExportPage>; draft: ExportDraft }) {
     switch (block.type) {
         case 'title':
             return <SheetText variant="title">{block.text}</SheetText>;

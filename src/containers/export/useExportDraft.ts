@@ -9,7 +9,7 @@ import { usePageScans } from '../../store/pdfExport';
 import { useToday } from '../../store/todayStore';
 import { getTemplate } from '../../templates/lookup';
 
-export interface DraftPage extends Page {
+export interface ExportPage extends Page {
     /** One-based, within the document. */
     pageNumber: number;
     isIncluded: boolean;
@@ -36,7 +36,7 @@ function toggleItem(items: string[], item: string): string[] {
 }
 
 /** Tests whether recognition found `field` outside the boxes. A line's frame has a margin that a box need not cover. */
-function isFieldExposed(field: ExportField, page: DraftPage): boolean {
+function isFieldExposed(field: ExportField, page: ExportPage): boolean {
     return page.lines.some(({ text, frame }) => {
         const textFrame = padFrame(frame, -Math.min(frame.width, frame.height) / 4, page);
 
@@ -60,7 +60,7 @@ export function useExportDraft(document: IdentityDocument, storedPages: Page[]) 
         () => createPdfContent(document.title, fields, options, today),
         [document.title, fields, options, today]
     );
-    const pages = storedPages.map((page, index): DraftPage => {
+    const pages = storedPages.map((page, index): ExportPage => {
         const scan = scans[index];
         const suggestedBoxes = scan?.data?.suggestedBoxes ?? [];
         const boxes = reviews[page.id]?.boxes ?? suggestedBoxes;

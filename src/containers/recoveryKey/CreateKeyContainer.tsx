@@ -8,6 +8,7 @@ import { StepIntro } from '../../components/molecules/StepIntro';
 import { useServices } from '../../services/useServices';
 import { getUnconfirmedKey, useSetCurrentKey } from '../../store/recoveryKey';
 import type { RecoveryKey } from '../../sync/keys/recoveryKey';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 import { ConfirmKeyStep } from './ConfirmKeyStep';
 import { RecoveryKeyCard } from './RecoveryKeyCard';
 
@@ -23,6 +24,8 @@ export function CreateKeyContainer({ onBack, onCreated }: CreateKeyContainerProp
     const [recoveryKey] = useState(() => getUnconfirmedKey(cipher));
     const [isConfirming, setIsConfirming] = useState(false);
     const setCurrentKey = useSetCurrentKey();
+
+    useBackInterceptor(isConfirming ? () => setIsConfirming(false) : onBack);
 
     if (isConfirming) {
         return (

@@ -8,6 +8,7 @@ import { StepIntro } from '../../components/molecules/StepIntro';
 import { TextField } from '../../components/molecules/TextField';
 import { getUserMessage } from '../../domain/errors';
 import { assertKeyId, parseRecoveryKey, type RecoveryKey } from '../../sync/keys/recoveryKey';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 
 interface EnterKeyContainerProps {
     /** Says what the key unlocks. */
@@ -21,7 +22,7 @@ interface EnterKeyContainerProps {
     children?: ReactNode;
 }
 
-/** A whole screen. It needs no open session. */
+/** A whole screen. */
 export function EnterKeyContainer({
     message,
     expectedKeyId,
@@ -32,6 +33,8 @@ export function EnterKeyContainer({
 }: EnterKeyContainerProps) {
     const [text, setText] = useState('');
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+    useBackInterceptor(onBack);
 
     function submitKey() {
         try {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { InfoCircleIcon } from '../../assets/icons';
 import { ActionButton } from '../../components/atoms/ActionButton';
@@ -7,6 +8,7 @@ import { MessageDialog } from '../../components/molecules/MessageDialog';
 import { Notice } from '../../components/molecules/Notice';
 import { ReminderOffsetsEditor } from '../../components/molecules/ReminderOffsetsEditor';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
+import { useReminderOffsetsInput } from '../../components/molecules/useReminderOffsetsInput';
 import { formatCount } from '../../domain/labels';
 import { LONG_LEAD_OFFSET } from '../../domain/reminderOffsets';
 import { defaultOffsetsSetting } from '../../storage/settings/reminderSettings';
@@ -22,12 +24,13 @@ export function DefaultRemindersContainer({ onBack }: { onBack(): void }) {
     const saveMutation = useSaveDefaultOffsets();
     const [offsets, setOffsets] = useState(storedOffsets);
     const [isAskingScope, setIsAskingScope] = useState(false);
-    const isChanged = offsets.join() !== storedOffsets.join();
+    const offsetsInput = useReminderOffsetsInput(offsets, setOffsets);
+    const isChanged = offsetsInput.hasText || offsets.join() !== storedOffsets.join();
 
-    function saveOffsets(shouldUpdateDocuments: boolean) {
+    function saveOffsets(newOffsets: number[], shouldUpdateDocuments: boolean) {
         setIsAskingScope(false);
         saveMutation.mutate(
-            { offsets, shouldUpdateDocuments },
+            { offsets: newOffsets, shouldUpdateDocuments },
             {
                 onSuccess() {
                     showSuccess('Default reminders saved');
@@ -35,6 +38,16 @@ export function DefaultRemindersContainer({ onBack }: { onBack(): void }) {
                 },
             }
         );
+    }
+
+    function submitForm() {
+        const newOffsets = offsetsInput.commitText();
+
+        if (!newOffsets) return;
+
+        Keyboard.dismiss();
+        if (documentCount > 0) setIsAskingScope(true);
+        else saveOffsets(newOffsets, false);
     }
 
     return (
@@ -45,14 +58,14 @@ export function DefaultRemindersContainer({ onBack }: { onBack(): void }) {
                     label="Save"
                     isDisabled={!isChanged}
                     isBusy={saveMutation.isPending}
-                    onPress={() => (documentCount > 0 ? setIsAskingScope(true) : saveOffsets(false))}
+                    onPress={submitForm}
                 />
             }
         >
             <AppText variant="title" role="heading">
                 How long before expiry?
             </AppText>
-            <ReminderOffsetsEditor offsets={offsets} onChange={setOffsets} />
+            <ReminderOffsetsEditor input={offsetsInput} />
             <Notice
                 icon={InfoCircleIcon}
                 message={`Reminders arrive at 9 in the morning. Passports and visas get an extra one ${LONG_LEAD_OFFSET} days before, because they take longer to renew.`}
@@ -64,8 +77,12 @@ export function DefaultRemindersContainer({ onBack }: { onBack(): void }) {
                     message={`This would replace the reminders of ${formatCount(documentCount, 'saved document')}, including any you set yourself.`}
                     onDismiss={() => setIsAskingScope(false)}
                 >
-                    <ActionButton label="Update all documents" onPress={() => saveOffsets(true)} />
-                    <ActionButton label="New documents only" variant="text" onPress={() => saveOffsets(false)} />
+                    <ActionButton label="Update all documents" onPress={() => saveOffsets(offsets, true)} />
+                    <ActionButton
+                        label="New documents only"
+                        variant="text"
+                        onPress={() => saveOffsets(offsets, false)}
+                    />
                 </MessageDialog>
             )}
         </ScreenLayout>

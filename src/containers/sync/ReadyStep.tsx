@@ -16,6 +16,7 @@ import { showSuccess } from '../../store/snackbarStore';
 import { useConnectSync } from '../../store/syncSetup';
 import { useAuthorize } from '../../store/useAuthorize';
 import type { RecoveryKey } from '../../sync/keys/recoveryKey';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 import { SetupErrorDialog } from './SetupErrorDialog';
 import { PROVIDER_LABELS } from './syncLabels';
 
@@ -34,6 +35,8 @@ export function ReadyStep({ account, recoveryKey, isJoining, onBack, onConnected
     const currentKeyId = useCurrentKeyId();
     const [isKeyReplaced] = useState(currentKeyId !== null && currentKeyId !== recoveryKey.keyId);
     const { name, icon } = PROVIDER_LABELS[account.provider];
+
+    useBackInterceptor(onBack);
 
     async function startSync() {
         // Joining a store with a known key exposes every document, as a backup does.

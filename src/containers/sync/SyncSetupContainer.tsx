@@ -1,5 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
-
 import { HelpCircleIcon } from '../../assets/icons';
 import { Notice } from '../../components/molecules/Notice';
 import type { SyncAccount } from '../../services/syncStore';
@@ -8,6 +6,7 @@ import { resetSyncSetup, useInspectAccount, useSyncSetupStore } from '../../stor
 import type { RecoveryKey } from '../../sync/keys/recoveryKey';
 import { CreateKeyContainer } from '../recoveryKey/CreateKeyContainer';
 import { EnterKeyContainer } from '../recoveryKey/EnterKeyContainer';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 import { ProviderStep } from './ProviderStep';
 import { ReadyStep } from './ReadyStep';
 import { SetupErrorDialog } from './SetupErrorDialog';
@@ -25,8 +24,8 @@ export function SyncSetupContainer({ onBack, onConnected }: { onBack(): void; on
         useSyncSetupStore.setState(inspection ? { inspection: null } : { isWebDavChosen: false });
     }
 
-    // The system's back button and swipe return one step, as the header's arrow does.
-    usePreventRemove(isWebDavChosen || inspection !== null, goToPreviousStep);
+    // With a connection, the first step returns to the sync status on the same screen.
+    useBackInterceptor(onBack, connection !== null && !isWebDavChosen && !inspection);
 
     function inspectAccount(account: SyncAccount) {
         inspect.mutate(account, { onSuccess: (result) => useSyncSetupStore.setState({ inspection: result }) });

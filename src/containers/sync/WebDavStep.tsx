@@ -10,6 +10,7 @@ import { TextField } from '../../components/molecules/TextField';
 import type { SyncAccount } from '../../services/syncStore';
 import { useSyncSetupStore } from '../../store/syncSetup';
 import { parseWebDavAccount, type WebDavInput } from '../../sync/webDavAccount';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 
 interface WebDavStepProps {
     isBusy: boolean;
@@ -24,6 +25,8 @@ export function WebDavStep({ isBusy, onBack, onSubmit }: WebDavStepProps) {
     const usernameRef = useRef<TextInput>(null);
     const passwordRef = useRef<TextInput>(null);
     const { account, errors } = parseWebDavAccount(input);
+
+    useBackInterceptor(onBack);
 
     function submitForm() {
         setIsSubmitted(true);

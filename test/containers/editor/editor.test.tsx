@@ -4,6 +4,9 @@ import { createSpecimenLines, PASSPORT_SPECIMEN } from '../../../dev/specimen';
 import { MAX_CUSTOM_FIELD_COUNT } from '../../../src/domain/limits';
 import type { DocumentInput } from '../../../src/operations/saveDocument';
 import { listPages } from '../../../src/storage/repositories/pageRepository';
+import { readSetting } from '../../../src/storage/repositories/settingRepository';
+import { draftSetting } from '../../../src/storage/settings/draftSetting';
+import { createMrz } from '../../recognition/specimens';
 import {
     chooseTemplate,
     fillFields,
@@ -18,6 +21,7 @@ import {
 import { fakeCamera } from '../../support/fakeCamera';
 import { writeFakeImage } from '../../support/fakeImages';
 import { fillField, openTab, pressButton, pressControl, renderApp, simulateAbsence } from '../../support/renderApp';
+import { pressSystemBack } from '../../support/systemBack';
 import { addDocument, addPerson, setPro, storeTestPage } from '../../support/testRecords';
 import { createTestContext } from '../../support/testServices';
 
@@ -137,6 +141,37 @@ describe('the form', () => {
         });
     });
 
+    it('saves a reminder offset that was typed but not added', async () => {
+        await openManualForm();
+        await fillFields(VALID_FIELDS);
+        await pressButton(/^Reminders/);
+        await fillField('Another number of days', '45');
+
+        expect(await saveAndRead()).toMatchObject({ reminderOffsets: [270, 180, 90, 45, 30, 7] });
+    });
+
+    it('saves nothing while a typed reminder offset is invalid', async () => {
+        await openManualForm();
+        await fillFields(VALID_FIELDS);
+        await pressButton(/^Reminders/);
+        await fillField('Another number of days', '4500');
+        await pressButton('Save');
+
+        expect(screen.getByText('Enter a whole number of days, from 0 to 1825.')).toBeOnTheScreen();
+        expect(await readDocuments(context)).toEqual([]);
+    });
+
+    it('saves nothing while a custom field is named but not added', async () => {
+        await openManualForm();
+        await fillFields(VALID_FIELDS);
+        await pressButton('Add a field');
+        await fillField('Field name', 'Club');
+        await pressButton('Save');
+
+        expect(screen.getByText('Tap Add field to keep this field, or Cancel to leave it out.')).toBeOnTheScreen();
+        expect(await readDocuments(context)).toEqual([]);
+    });
+
     it('saves a custom document with its own field and no expiry', async () => {
         await openManualForm('sailing');
         await fillFields({ Title: 'Sailing licence', Name: 'Mia' });
@@ -223,7 +258,31 @@ describe('the person step', () => {
     });
 });
 
+describe('the template step', () => {
+    it('closes only the country list on the system back action', async () => {
+        await renderApp(context.services);
+        await pressButton('Add document');
+        await pressButton('Continue');
+        await pressButton('All countries');
+        await pressSystemBack();
+
+        expect(screen.getByText('Which document?')).toBeOnTheScreen();
+    });
+});
+
 describe('scanning', () => {
+    it('fills the passport number in the MRZ of a US visa as the passport number only', async () => {
+        const rows = createMrz('MRVA', { code: 'VN', state: 'USA', nationality: 'NOR', number: 'HF3920571' });
+
+        await scanFirst(
+            rows.map((text, index) => ({ text, frame: { left: 60, top: 712 + index * 72, width: 1130, height: 42 } }))
+        );
+        await waitForForm();
+
+        expect(getFieldValue('Visa number (printed in red)')).toBe('');
+        expect(getFieldValue('Passport number')).toBe('HF3920571');
+    });
+
     it('picks the template by the MRZ and the person by the name', async () => {
         const mia = await addPerson(context);
 
@@ -383,6 +442,14 @@ describe('drafts', () => {
         await pressButton('Keep as draft');
     }
 
+    async function deleteShownPerson() {
+        await pressButton('Delete person');
+        await pressButton('Delete');
+        await screen.findByText('Mia deleted');
+    }
+
+    const readStoredDraft = () => context.database.read((manager) => readSetting(manager, draftSetting));
+
     it('continues from Radar after the app was killed', async () => {
         await importPassport();
         await fillField('Name', 'Mia Sofia Rivera');
@@ -415,17 +482,49 @@ describe('drafts', () => {
         await waitFor(() => expect(context.services.fileStore.files.size).toBe(0));
     });
 
-    it('erases the draft of an edit when its document is deleted', async () => {
-        await openSavedDocument('Edit');
-        await fillField('Name', 'Mia');
-        await keepAsDraft();
-        await pressButton('More actions');
-        await pressButton(/^Delete/);
-        await screen.findByRole('button', { name: 'Cancel' });
-        await pressButton(/^Delete/);
-        await openTab('Radar');
-        await screen.findByText('No documents yet');
+    it.each(['Edit', 'Mark renewed'] as const)(
+        'erases the draft of %s when its document is deleted',
+        async (action) => {
+            await openSavedDocument(action);
+            await fillField('Name', 'Mia');
+            await keepAsDraft();
+            await pressButton('More actions');
+            await pressButton(/^Delete/);
+            await screen.findByRole('button', { name: 'Cancel' });
+            await pressButton(/^Delete/);
+            await openTab('Radar');
+            await screen.findByText('No documents yet');
 
-        expect(screen.queryByText('Pick up where you left off')).toBeNull();
+            await waitFor(async () => expect(await readStoredDraft()).toBeNull());
+        }
+    );
+
+    it('erases a new draft when its person is deleted', async () => {
+        await addPerson(context);
+        await renderApp(context.services);
+        await openTab('People');
+        await pressButton(/^Child/);
+        await pressButton('Add document');
+        await pressButton('Continue');
+        await chooseTemplate('uk passport');
+        await pressButton(/^Manual/);
+        await fillFields(VALID_FIELDS);
+        await keepAsDraft();
+        await deleteShownPerson();
+
+        await waitFor(async () => expect(await readStoredDraft()).toBeNull());
+    });
+
+    it('erases a scanned draft and its page when the person whom it names is deleted', async () => {
+        await addPerson(context);
+        await scanFirst();
+        await waitForForm();
+        await keepAsDraft();
+        await openTab('People');
+        await pressButton(/^Child/);
+        await deleteShownPerson();
+
+        await waitFor(async () => expect(await readStoredDraft()).toBeNull());
+        await waitFor(() => expect(context.services.fileStore.files.size).toBe(0));
     });
 });

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Ref, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { InfoCircleIcon, PlusIcon } from '../../../assets/icons';
 import { ActionButton } from '../../../components/atoms/ActionButton';
@@ -7,11 +7,9 @@ import { Card } from '../../../components/atoms/Card';
 import { ChoiceChip } from '../../../components/atoms/ChoiceChip';
 import { Notice } from '../../../components/molecules/Notice';
 import { TextField } from '../../../components/molecules/TextField';
-import { validateLabel } from '../../../domain/documentValidation';
 import { MAX_CUSTOM_FIELD_COUNT } from '../../../domain/limits';
 import type { FieldDef } from '../../../domain/template';
-import { useServices } from '../../../services/useServices';
-import { editDraft } from '../../../store/draft/draftStore';
+import type { CustomFieldInput } from './useCustomFieldInput';
 
 interface FieldType {
     name: string;
@@ -26,24 +24,14 @@ const FIELD_TYPES: FieldType[] = [
     { name: 'ID number', hint: 'Hidden in a masked PDF.', definition: { kind: 'text', isIdentifier: true } },
 ];
 
-function ComposerCard({ onClose }: { onClose(): void }) {
-    const { cipher } = useServices();
-    const [text, setText] = useState('');
+interface ComposerProps {
+    input: CustomFieldInput;
+    inputRef?: Ref<TextInput>;
+}
+
+function ComposerCard({ input, inputRef }: ComposerProps) {
     const [fieldType, setFieldType] = useState(TEXT_TYPE);
-    const [error, setError] = useState<string>();
-
-    function addField() {
-        const label = text.trim();
-        const labelError = validateLabel(label, 'Enter a name for the field.');
-
-        if (labelError) return setError(labelError.message);
-
-        const key = `custom-${cipher.createUuid()}`;
-        const field: FieldDef = { key, label, required: false, role: 'none', ...fieldType.definition };
-
-        editDraft((draft) => ({ ...draft, customFields: [...draft.customFields, field] }));
-        onClose();
-    }
+    const addField = () => input.addField(fieldType.definition);
 
     return (
         <Card style={styles.card}>
@@ -59,36 +47,35 @@ function ComposerCard({ onClose }: { onClose(): void }) {
                 ))}
             </View>
             <TextField
+                ref={inputRef}
                 label="Field name"
                 placeholder="For example Issued by"
                 autoFocus
                 returnKeyType="done"
-                value={text}
+                value={input.text ?? ''}
                 hint={fieldType.hint}
-                error={error}
-                onChangeText={setText}
+                error={input.error}
+                onChangeText={input.changeText}
                 onSubmitEditing={addField}
             />
             <View style={[styles.row, styles.buttons]}>
-                <ActionButton label="Cancel" variant="text" onPress={onClose} />
+                <ActionButton label="Cancel" variant="text" onPress={() => input.changeText(null)} />
                 <ActionButton label="Add field" variant="outlined" onPress={addField} />
             </View>
         </Card>
     );
 }
 
-export function CustomFieldComposer({ fieldCount }: { fieldCount: number }) {
-    const [isOpen, setIsOpen] = useState(false);
-
+export function CustomFieldComposer({ fieldCount, input, inputRef }: ComposerProps & { fieldCount: number }) {
     if (fieldCount >= MAX_CUSTOM_FIELD_COUNT) {
         const message = `A document can have up to ${MAX_CUSTOM_FIELD_COUNT} fields of your own.`;
 
         return <Notice icon={InfoCircleIcon} message={message} />;
     }
 
-    if (isOpen) return <ComposerCard onClose={() => setIsOpen(false)} />;
+    if (input.text !== null) return <ComposerCard input={input} inputRef={inputRef} />;
 
-    return <ActionButton label="Add a field" variant="outlined" icon={PlusIcon} onPress={() => setIsOpen(true)} />;
+    return <ActionButton label="Add a field" variant="outlined" icon={PlusIcon} onPress={() => input.changeText('')} />;
 }
 
 const styles = StyleSheet.create({

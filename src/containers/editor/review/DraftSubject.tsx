@@ -4,11 +4,17 @@ import { NavArrowDownIcon } from '../../../assets/icons';
 import { Avatar } from '../../../components/atoms/Avatar';
 import { ChoiceChip } from '../../../components/atoms/ChoiceChip';
 import { Flag } from '../../../components/atoms/Flag';
-import type { Detour } from '../steps/StepLayout';
+import type { Substep } from '../steps/StepLayout';
 import type { ResolvedDraft } from '../useResolvedDraft';
 
 /** Shows whose document it is and which, and lets the user change either. */
-export function DraftSubject({ resolved, onDetour }: { resolved: ResolvedDraft; onDetour(detour: Detour): void }) {
+export function DraftSubject({
+    resolved,
+    onSubstepChange,
+}: {
+    resolved: ResolvedDraft;
+    onSubstepChange(substep: Substep): void;
+}) {
     return (
         <View style={styles.chips}>
             <ChoiceChip
@@ -16,14 +22,14 @@ export function DraftSubject({ resolved, onDetour }: { resolved: ResolvedDraft; 
                 leading={<Avatar person={resolved.person} size={22} />}
                 trailingIcon={NavArrowDownIcon}
                 isSelected={false}
-                onPress={() => onDetour('person')}
+                onPress={() => onSubstepChange('person')}
             />
             <ChoiceChip
                 label={resolved.template.name}
                 leading={<Flag country={resolved.country} />}
                 trailingIcon={NavArrowDownIcon}
                 isSelected={false}
-                onPress={() => onDetour('template')}
+                onPress={() => onSubstepChange('template')}
             />
         </View>
     );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ComponentProps, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BellIcon, NavArrowDownIcon, NavArrowUpIcon } from '../../../assets/icons';
@@ -6,19 +6,23 @@ import { Icon } from '../../../components/atoms/Icon';
 import { ReminderOffsetsEditor } from '../../../components/molecules/ReminderOffsetsEditor';
 import { SettingRow } from '../../../components/molecules/SettingRow';
 import { formatReminderOffsets } from '../../../domain/labels';
-import { editDraft } from '../../../store/draft/draftStore';
 import { useColors } from '../../../theme/theme';
 
-export function RemindersRow({ offsets }: { offsets: number[] }) {
+export function RemindersRow(props: ComponentProps<typeof ReminderOffsetsEditor>) {
     const colors = useColors();
     const [isExpanded, setIsExpanded] = useState(false);
+
+    // The editor stays open while its text is invalid, so that the error is visible.
+    function toggleEditor() {
+        if (props.input.commitText()) setIsExpanded(!isExpanded);
+    }
 
     return (
         <View style={styles.group}>
             <SettingRow
                 icon={BellIcon}
                 title="Reminders"
-                subtitle={formatReminderOffsets(offsets)}
+                subtitle={formatReminderOffsets(props.input.offsets)}
                 trailing={
                     <Icon
                         source={isExpanded ? NavArrowUpIcon : NavArrowDownIcon}
@@ -26,14 +30,9 @@ export function RemindersRow({ offsets }: { offsets: number[] }) {
                         color={colors.textSecondary}
                     />
                 }
-                onPress={() => setIsExpanded(!isExpanded)}
+                onPress={toggleEditor}
             />
-            {isExpanded && (
-                <ReminderOffsetsEditor
-                    offsets={offsets}
-                    onChange={(reminderOffsets) => editDraft((draft) => ({ ...draft, reminderOffsets }))}
-                />
-            )}
+            {isExpanded && <ReminderOffsetsEditor {...props} />}
         </View>
     );
 }

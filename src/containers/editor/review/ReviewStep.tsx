@@ -7,6 +7,7 @@ import { Flag } from '../../../components/atoms/Flag';
 import { Notice } from '../../../components/molecules/Notice';
 import { SelectField } from '../../../components/molecules/SelectField';
 import { TextField } from '../../../components/molecules/TextField';
+import { useReminderOffsetsInput } from '../../../components/molecules/useReminderOffsetsInput';
 import { getCountryName } from '../../../domain/countries';
 import { getDeviceDateOrder } from '../../../domain/dateFormat';
 import { parseDocumentForm, TITLE_KEY } from '../../../domain/documentValidation';
@@ -16,7 +17,7 @@ import type { CombinedScans } from '../../../recognition/combineScans';
 import { useDocument } from '../../../store/documents';
 import { editDraft } from '../../../store/draft/draftStore';
 import { CUSTOM_TEMPLATE_ID } from '../../../templates/lookup';
-import { type Detour, StepLayout, type StepProps } from '../steps/StepLayout';
+import { type Substep, StepLayout, type StepProps } from '../steps/StepLayout';
 import { usePageProgress } from '../usePageProgress';
 import { useResolvedDraft } from '../useResolvedDraft';
 import { CustomFieldComposer } from './CustomFieldComposer';
@@ -25,24 +26,33 @@ import { DraftSubject } from './DraftSubject';
 import { PageEditor } from './PageEditor';
 import { RemindersRow } from './RemindersRow';
 import { ScanNotices } from './ScanNotices';
+import { useCustomFieldInput } from './useCustomFieldInput';
 import { useFieldFocus } from './useFieldFocus';
+
+/** The keys of the inputs that belong to no field. */
+const CUSTOM_FIELD_KEY = 'customFieldLabel';
+const REMINDER_KEY = 'reminderOffset';
 
 interface ReviewStepProps extends StepProps {
     scans: CombinedScans;
     person: Person;
     isSaving: boolean;
-    onDetour(detour: Detour): void;
+    onSubstepChange(substep: Substep): void;
     onSave(details: DraftDetails): void;
 }
 
-export function ReviewStep({ scans, person, isSaving, onDetour, onSave, ...stepProps }: ReviewStepProps) {
+export function ReviewStep({ scans, person, isSaving, onSubstepChange, onSave, ...stepProps }: ReviewStepProps) {
     const { draft } = stepProps;
     const resolved = useResolvedDraft(draft, scans, person);
-    const { templateId, template, fields, country, hasExpiry, reminderOffsets } = resolved;
+    const { templateId, template, fields, country, hasExpiry } = resolved;
     const progress = usePageProgress(draft);
     const oldDocument = useDocument(draft.mode === 'renew' && draft.replacesId ? draft.replacesId : undefined);
     const [dateOrder] = useState(getDeviceDateOrder);
     const [hasSubmitted, setHasSubmitted] = useState(false);
+    const customFieldInput = useCustomFieldInput();
+    const offsetsInput = useReminderOffsetsInput(resolved.reminderOffsets, (reminderOffsets) =>
+        editDraft((current) => ({ ...current, reminderOffsets }))
+    );
     const oldExpiryDate = oldDocument?.expiryDate ?? null;
     const { title, values, errors } = parseDocumentForm({ ...resolved, dateOrder, oldExpiryDate });
     const shownErrors = hasSubmitted ? errors : {};
@@ -58,6 +68,11 @@ export function ReviewStep({ scans, person, isSaving, onDetour, onSave, ...stepP
         setHasSubmitted(true);
 
         if (Object.keys(errors).length > 0) return revealInput(inputKeys.find((key) => key in errors));
+        if (!customFieldInput.validateIsEmpty()) return revealInput(CUSTOM_FIELD_KEY);
+
+        const reminderOffsets = hasExpiry ? offsetsInput.commitText() : resolved.reminderOffsets;
+
+        if (!reminderOffsets) return revealInput(REMINDER_KEY);
 
         Keyboard.dismiss();
         onSave({ personId: person.id, templateId, country, title, values, reminderOffsets });
@@ -89,15 +104,17 @@ export function ReviewStep({ scans, person, isSaving, onDetour, onSave, ...stepP
             }
         >
             <View ref={formRef} collapsable={false} style={styles.form}>
-                <DraftSubject resolved={resolved} onDetour={onDetour} />
+                <DraftSubject resolved={resolved} onSubstepChange={onSubstepChange} />
                 {oldDocument && (
                     <Notice
                         icon={RefreshDoubleIcon}
                         message="Scan the new document, or enter its number and expiry date. The old one moves to the renewal history."
                     />
                 )}
-                <PageEditor pages={draft.pages} progress={progress} onOpenCamera={() => onDetour('camera')} />
-                {!progress && <ScanNotices draft={draft} resolved={resolved} scans={scans} onDetour={onDetour} />}
+                <PageEditor pages={draft.pages} progress={progress} onOpenCamera={() => onSubstepChange('camera')} />
+                {!progress && (
+                    <ScanNotices draft={draft} resolved={resolved} scans={scans} onSubstepChange={onSubstepChange} />
+                )}
                 {isTitleFirst && titleField}
                 {fields.map((field) => (
                     <DraftField
@@ -115,12 +132,16 @@ export function ReviewStep({ scans, person, isSaving, onDetour, onSave, ...stepP
                         label="Issuing country"
                         value={country ? getCountryName(country) : undefined}
                         leading={<Flag country={country} />}
-                        onPress={() => onDetour('country')}
+                        onPress={() => onSubstepChange('country')}
                     />
                 )}
                 {!isTitleFirst && titleField}
-                <CustomFieldComposer fieldCount={draft.customFields.length} />
-                {hasExpiry && <RemindersRow offsets={reminderOffsets} />}
+                <CustomFieldComposer
+                    fieldCount={draft.customFields.length}
+                    input={customFieldInput}
+                    inputRef={getInputProps(CUSTOM_FIELD_KEY).ref}
+                />
+                {hasExpiry && <RemindersRow input={offsetsInput} inputRef={getInputProps(REMINDER_KEY).ref} />}
             </View>
         </StepLayout>
     );

@@ -13,14 +13,14 @@ import { editDraft } from '../../../store/draft/draftStore';
 import { usePeople, useReadOnlyPersonIds } from '../../../store/people';
 import { useOperationContext } from '../../../store/session';
 import { getTemplate } from '../../../templates/lookup';
-import type { Detour } from '../steps/StepLayout';
+import type { Substep } from '../steps/StepLayout';
 import type { ResolvedDraft } from '../useResolvedDraft';
 
 interface ScanNoticesProps {
     draft: Draft;
     resolved: ResolvedDraft;
     scans: CombinedScans;
-    onDetour(detour: Detour): void;
+    onSubstepChange(substep: Substep): void;
 }
 
 function ScanSummary({ draft, resolved, scans }: ScanNoticesProps) {
@@ -69,7 +69,7 @@ function TemplateMismatch({ scans: { mismatchedDocument } }: ScanNoticesProps) {
     );
 }
 
-function PersonMismatch({ resolved: { person }, scans, onDetour }: ScanNoticesProps) {
+function PersonMismatch({ resolved: { person }, scans, onSubstepChange }: ScanNoticesProps) {
     const people = usePeople();
     const readOnlyPersonIds = useReadOnlyPersonIds();
     const [isDismissed, setIsDismissed] = useState(false);
@@ -87,7 +87,7 @@ function PersonMismatch({ resolved: { person }, scans, onDetour }: ScanNoticesPr
                   label: `Save for ${match.name}`,
                   onPress: () => editDraft((draft) => ({ ...draft, personId: match.id })),
               }
-            : { label: 'Choose a person', onPress: () => onDetour('person') };
+            : { label: 'Choose a person', onPress: () => onSubstepChange('person') };
 
     return (
         <Notice

@@ -10,7 +10,7 @@ import { createThemedStyles } from '../../../theme/theme';
 const STEP_NUMBERS = [1, 2, 3, 4];
 
 /** A step that is opened from the review form and returns to it. */
-export type Detour = 'person' | 'template' | 'country' | 'camera';
+export type Substep = 'person' | 'template' | 'country' | 'camera';
 
 export interface StepProps {
     draft: Draft;

@@ -33,26 +33,32 @@ function useSuggestedCountries(): string[] {
     return [...codes].filter((code): code is string => COUNTRIES.some((country) => country.code === code));
 }
 
-export function TemplateStep({ onSelect, ...stepProps }: StepProps & { onSelect(choice: TemplateChoice): void }) {
+interface TemplateStepProps extends StepProps {
+    /** The flow holds this state, because it handles the system's back action. */
+    isCountryListOpen: boolean;
+    onToggleCountryList(isOpen: boolean): void;
+    onSelect(choice: TemplateChoice): void;
+}
+
+export function TemplateStep({ isCountryListOpen, onToggleCountryList, onSelect, ...stepProps }: TemplateStepProps) {
     const insets = useSafeAreaInsets();
     const suggestedCountries = useSuggestedCountries();
     const [country, setCountry] = useState(stepProps.draft.country ?? suggestedCountries[0] ?? null);
     const [query, setQuery] = useState('');
-    const [isChoosingCountry, setIsChoosingCountry] = useState(false);
     const chipCountries = suggestedCountries.slice(0, MAX_CHIP_COUNT);
     const listStyle = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN };
 
-    if (isChoosingCountry) {
+    if (isCountryListOpen) {
         return (
             <ScreenLayout
-                header={{ title: 'Issuing country', onBack: () => setIsChoosingCountry(false) }}
+                header={{ title: 'Issuing country', onBack: () => onToggleCountryList(false) }}
                 isScrollable={false}
             >
                 <CountryList
                     pinnedCodes={suggestedCountries}
                     onSelect={(code) => {
                         setCountry(code);
-                        setIsChoosingCountry(false);
+                        onToggleCountryList(false);
                     }}
                 />
             </ScreenLayout>
@@ -98,7 +104,7 @@ export function TemplateStep({ onSelect, ...stepProps }: StepProps & { onSelect(
                         <ChoiceChip
                             label="All countries"
                             isSelected={false}
-                            onPress={() => setIsChoosingCountry(true)}
+                            onPress={() => onToggleCountryList(true)}
                         />
                     </View>
                     {renderChoices(country)}
