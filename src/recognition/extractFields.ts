@@ -1,10 +1,11 @@
 import type { CalendarDate } from '../domain/calendarDate';
 import type { Template } from '../domain/template';
 import { getGenericTemplate, getTemplate } from '../templates/lookup';
-import { createField } from './confidence';
+import { createField, isConfirmed } from './confidence';
 import { detectDocument } from './mrz/detectDocument';
 import { extractMrzFields, type MrzContext } from './mrz/extractMrzFields';
 import { findIcaoZone } from './mrz/icaoZone';
+import { splitMergedLine } from './mrz/mergedLines';
 import { findNationalZone } from './mrz/nationalZones';
 import { listCandidateRows } from './mrz/rows';
 import type { MrzZone } from './mrz/zone';
@@ -27,7 +28,7 @@ function extractPrintedFields(
     return {
         ...extractPrintedDates(page, mrzFields, referenceDate),
         docNumber: mrzFields.docNumber ?? extractPrintedNumber(page, template),
-        holderName: mrzFields.holderName ?? extractPrintedName(page),
+        holderName: mrzFields.holderName ?? extractPrintedName(page, template),
     };
 }
 
@@ -35,17 +36,17 @@ function fitsPattern(docNumber: ExtractedField | undefined, template: Template |
     return !docNumber || (getNumberPattern(template)?.test(docNumber.value) ?? true);
 }
 
-function flagFields(fields: Fields, reason: ReviewReason): Fields {
+function flagFields(fields: Fields, reason: ReviewReason, shouldFlag: (field: ExtractedField) => boolean): Fields {
     return Object.fromEntries(
-        Object.entries(fields).map(([key, field]) => [key, field && createField(field.value, field.frame, reason)])
+        Object.entries(fields).map(([key, field]) => [
+            key,
+            field && shouldFlag(field) ? createField(field.value, field.frame, reason) : field,
+        ])
     );
 }
 
-/** Keeps the reason of the fields that are already flagged. */
 function flagTrustedFields(fields: Fields): Fields {
-    const trustedEntries = Object.entries(fields).filter(([, field]) => !field?.reviewReason);
-
-    return { ...fields, ...flagFields(Object.fromEntries(trustedEntries), 'unconfirmed') };
+    return flagFields(fields, 'unconfirmed', ({ reviewReason }) => !reviewReason);
 }
 
 /** Drops the fields that `template` lacks, and flags a number that fails its pattern. */
@@ -73,7 +74,7 @@ function addPrintedFields(mrzFields: Fields, zone: MrzZone, { page, template, re
 
     // A licence's MRZ may hold only the start of the surname, so the printed name is more complete.
     if (template.docType === 'driving_licence' && fields.holderName?.reviewReason) {
-        fields.holderName = extractPrintedName(page) ?? fields.holderName;
+        fields.holderName = extractPrintedName(page, template) ?? fields.holderName;
     }
 
     // An identity card whose MRZ has no expiry date does not print one on the same side.
@@ -89,13 +90,14 @@ function extractWithZone(zone: MrzZone, input: ExtractionInput, chosenTemplate: 
     const printedLines = lines.filter((line) => !mrzLines.has(line) && !MRZ_REMAINS.test(line.text));
     const page = analyzePage(printedLines, template, referenceDate);
     const context = { page, template, isTemplateChosen: template === chosenTemplate, referenceDate };
-    const { fields: mrzFields, hasFailedCheck } = extractMrzFields(zone, context);
+    const { fields: mrzFields, checkResult } = extractMrzFields(zone, context);
     const fields = addPrintedFields(mrzFields, zone, context);
     // A verified number in an unknown series could not be saved under the country's template.
-    const isVerified = zone.isClean && !hasFailedCheck && !fields.docNumber?.reviewReason;
+    const isVerified = zone.isClean && checkResult === 'passed' && !fields.docNumber?.reviewReason;
     const isOtherSeries = isVerified && !context.isTemplateChosen && !fitsPattern(fields.docNumber, template);
     const detectedTemplate = isOtherSeries ? getGenericTemplate(template) : template;
-    const checkedFields = hasFailedCheck ? flagFields(fields, 'checkDigitFailed') : fields;
+    const isDoubtful = (field: ExtractedField) => checkResult === 'failed' || !isConfirmed(field);
+    const checkedFields = checkResult === 'passed' ? fields : flagFields(fields, 'checkDigitFailed', isDoubtful);
 
     return {
         fields: fitToTemplate(checkedFields, chosenTemplate ?? detectedTemplate),
@@ -105,12 +107,8 @@ function extractWithZone(zone: MrzZone, input: ExtractionInput, chosenTemplate: 
 
 function extractWithoutZone({ lines, referenceDate }: ExtractionInput, template: Template | null): Extraction {
     const printedLines = lines.filter(({ text }) => !MRZ_REMAINS.test(text));
-    const fields = extractPrintedFields(
-        analyzePage(printedLines, template, referenceDate),
-        template,
-        {},
-        referenceDate
-    );
+    const page = analyzePage(printedLines, template, referenceDate);
+    const fields = extractPrintedFields(page, template, {}, referenceDate);
     // The MRZ is the most legible text of a page, so the rest is doubtful if it could not be read. Without a template,
     // neither the format of the number nor the order of the dates is known.
     const isDoubtful = printedLines.length < lines.length || template === null;
@@ -121,8 +119,9 @@ function extractWithoutZone({ lines, referenceDate }: ExtractionInput, template:
 /** Reads the fields of one page from its OCR lines. A value that the evidence does not support has a `reviewReason`. */
 export function extractFields(input: ExtractionInput): Extraction {
     const template = input.templateId === null ? null : getTemplate(input.templateId);
-    const rows = listCandidateRows(input.lines);
+    const splitInput = { ...input, lines: input.lines.flatMap(splitMergedLine) };
+    const rows = listCandidateRows(splitInput.lines);
     const zone = findNationalZone(rows) ?? findIcaoZone(rows);
 
-    return zone ? extractWithZone(zone, input, template) : extractWithoutZone(input, template);
+    return zone ? extractWithZone(zone, splitInput, template) : extractWithoutZone(splitInput, template);
 }

@@ -55,6 +55,17 @@ export function includesSimilar(text: string, pattern: string, maxDistance: numb
     return computeDistances(pattern, text, 0).some((distance) => distance <= maxDistance);
 }
 
+/** Tests whether `text` has all characters of `pattern` in the same order. */
+export function isSubsequence(pattern: string, text: string): boolean {
+    let matchCount = 0;
+
+    for (const character of text) {
+        if (character === pattern[matchCount]) matchCount++;
+    }
+
+    return matchCount === pattern.length;
+}
+
 export function countMatches(text: string, globalPattern: RegExp): number {
     return text.match(globalPattern)?.length ?? 0;
 }

@@ -21,7 +21,11 @@ const DIGITS_BY_LETTER: Record<string, string> = {
 };
 const LETTERS_BY_DIGIT: Record<string, string> = { 0: 'OD', 1: 'IL', 2: 'Z', 4: 'A', 5: 'S', 6: 'G', 7: 'TZ', 8: 'BS' };
 
-const LETTERS_BY_SYMBOL: Record<string, string> = { $: 'S', '§': 'S', '£': 'E', '¥': 'Y' };
+const LETTERS_BY_SYMBOL: Record<string, string> = { $: 'S', '§': 'S', '£': 'E', '¥': 'Y', '×': 'X', '©': 'C' };
+
+export function hasStandardLength({ length }: string): boolean {
+    return [TD1_LENGTH, TD2_LENGTH, TD3_LENGTH].includes(length);
+}
 
 /** Reduces `text` to the MRZ alphabet. An unknown character inside the line keeps its position as `?`. */
 export function normalizeMrzText(text: string): string {
@@ -30,15 +34,15 @@ export function normalizeMrzText(text: string): string {
         // Lower-case lookalikes of the filler become one letter, which the repairs treat as a possible filler.
         .replace(/[<cesx]{2,}/g, (run) => run.replace(/[^<]/g, 'C'))
         .toUpperCase()
-        .replace(/[$§£¥]/g, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? symbol)
+        .replace(/[$§£¥×©]/g, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? symbol)
         .replace(/[\s.,'`‘’_-]/g, '')
         .replace(/[‹〈く€¢({]/g, '<')
         .replace(/^[^A-Z0-9<«]+|[^A-Z0-9<«]+$/g, '')
         .replace(/[^A-Z0-9<«]/g, '?');
-    // A guillemet stands for one filler or for two.
-    const hasStandardLength = [TD1_LENGTH, TD2_LENGTH, TD3_LENGTH].includes(compactText.length);
+    // A guillemet stands for two fillers, unless only one gives the row a standard length.
+    const [doubledText, singleText] = [compactText.replace(/«/g, '<<'), compactText.replace(/«/g, '<')];
 
-    return compactText.replace(/«/g, hasStandardLength ? '<' : '<<');
+    return hasStandardLength(singleText) && !hasStandardLength(doubledText) ? singleText : doubledText;
 }
 
 /** Returns the digits or letters that OCR confuses with `character`. A digit never maps to a digit. */

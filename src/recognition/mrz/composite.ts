@@ -82,10 +82,9 @@ export function checkTwoRowComposite(numberField: string, dates: DateBlock, tail
 
     // Chinese passports encode the name as letters in the personal number.
     if (isPassport && /^[A-P0]{12}/.test(optionalData)) {
-        variants.push(
-            convertToLetters(optionalData.slice(0, -1)) + optionalData.slice(-1),
-            convertToLetters(optionalData)
-        );
+        const letters = convertToLetters(optionalData);
+
+        variants.push(letters.slice(0, -1) + optionalData.slice(-1), letters);
     }
 
     const head = `${fitLength(encodeNumberField(numberField), SHORT_NUMBER_LENGTH + 1)}D<<${encodeDates(dates)}`;

@@ -1,6 +1,6 @@
 import { findBest } from '../ranking';
 import { countMatches } from '../text';
-import { convertToDigits, getLookalikes, hasValidCheckDigit, removeDoubledCharacter } from './characters';
+import { convertToDigits, hasValidCheckDigit, removeDoubledCharacter } from './characters';
 import type { MrzDate } from './zone';
 
 /** Six digits and a check digit. */
@@ -25,28 +25,14 @@ function isValidDateField(field: string): boolean {
     return field.length === DATE_FIELD_LENGTH && DATE_DIGITS.test(field.slice(0, -1)) && hasValidCheckDigit(field);
 }
 
-/** Returns `text` with each letter as its likeliest digit, then the variants in which one letter is another digit. */
-function listDigitVariants(text: string): string[] {
-    const digits = convertToDigits(text);
-    const variants = [...text.matchAll(/[A-Z]/g)].flatMap(({ 0: letter, index }) =>
-        [...getLookalikes(letter).slice(1)].map((digit) => digits.slice(0, index) + digit + digits.slice(index + 1))
-    );
-
-    return [digits, ...variants];
-}
-
-function createDate(field: string, text: string): MrzDate {
+/** Reads a date and its check digit from `text`, or from `field` if that is a repair of it. No digit is replaced. */
+export function readDate(text: string, field = convertToDigits(text)): MrzDate {
     return {
         digits: field.slice(0, 6),
         checkDigit: field.charAt(6),
         isValid: isValidDateField(field),
         isRepaired: field !== text.replace(/O/g, '0'),
     };
-}
-
-/** Reads a date and its check digit. Only letters are replaced, never digits. */
-export function readDate(text: string): MrzDate {
-    return createDate(listDigitVariants(text).find(isValidDateField) ?? convertToDigits(text), text);
 }
 
 /** `extendedText` is `text` with the next character away from the sex field, for a date with a doubled character. */
@@ -57,9 +43,7 @@ function readShiftedDate(text: string, extendedText: string): { date: MrzDate; l
             ? null
             : removeDoubledCharacter(extendedText).map(convertToDigits).find(isValidDateField);
 
-    return field
-        ? { date: createDate(field, extendedText), length: extendedText.length }
-        : { date, length: text.length };
+    return field ? { date: readDate(extendedText, field), length: extendedText.length } : { date, length: text.length };
 }
 
 function scoreDate({ digits, isValid }: MrzDate): number {
@@ -80,6 +64,7 @@ function readDateBlock(text: string, sexIndex: number): DateBlock {
     const readAfter = (length: number) => text.slice(sexIndex + 1, sexIndex + 1 + length);
     const birth = readShiftedDate(readBefore(DATE_FIELD_LENGTH), readBefore(DATE_FIELD_LENGTH + 1));
     const expiry = readShiftedDate(readAfter(DATE_FIELD_LENGTH), readAfter(DATE_FIELD_LENGTH + 1));
+    const dateScore = scoreDate(birth.date) + scoreDate(expiry.date);
     const positionScore = Math.max(0, ...STANDARD_SEX_INDICES.map((index) => 3 - Math.abs(sexIndex - index)));
     const letterPenalty = countMatches(readBefore(birth.length) + readAfter(expiry.length), /[A-NP-Z?]/g) / 2;
 
@@ -88,12 +73,7 @@ function readDateBlock(text: string, sexIndex: number): DateBlock {
         expiryDate: expiry.date,
         start: sexIndex - birth.length,
         end: sexIndex + 1 + expiry.length,
-        score:
-            scoreDate(birth.date) +
-            scoreDate(expiry.date) +
-            scoreSex(text.charAt(sexIndex)) +
-            positionScore -
-            letterPenalty,
+        score: dateScore + scoreSex(text.charAt(sexIndex)) + positionScore - letterPenalty,
     };
 }
 
@@ -107,8 +87,7 @@ export function findDateBlock(text: string): DateBlock | undefined {
         return canBeSex && isAfterDate && countMatches(blockText, /\d/g) >= MIN_DIGIT_COUNT ? [index] : [];
     });
 
-    return findBest(
-        sexIndices.map((index) => readDateBlock(text, index)),
-        ({ score }) => score
-    );
+    const blocks = sexIndices.map((index) => readDateBlock(text, index));
+
+    return findBest(blocks, ({ score }) => score);
 }

@@ -4,7 +4,7 @@ import { countMatches } from '../text';
 import { convertToLetters, TD1_LENGTH, TD2_LENGTH, TD3_LENGTH } from './characters';
 import { checkTd1Composite, checkTwoRowComposite } from './composite';
 import { type DateBlock, findDateBlock } from './dates';
-import { listNumberReadings, listRealignedFields, NUMBER_FIELD_LENGTH, readLongNumber } from './numberReadings';
+import { listNumberReadings, NUMBER_FIELD_LENGTH, readLongNumber } from './numberReadings';
 import { excludeRow, getCharacterWidth, hasForeignCharacters } from './rows';
 import { getStateCountry, readState } from './states';
 import type { MrzRow, MrzZone } from './zone';
@@ -92,7 +92,6 @@ function readTd1Zone(rows: MrzRow[], dataRow: MrzRow, dates: DateBlock): MrzZone
     const isAligned = !isShifted && (numberRow?.text.length === TD1_LENGTH || /^<+$/.test(optionalData));
     const isCleanNumberRow =
         isAligned && !MISREAD_FILLERS.test(rest) && !(numberRow && hasForeignCharacters(numberRow));
-    const realignedFields = isCleanNumberRow ? [] : listRealignedFields(rest.slice(0, NUMBER_FIELD_LENGTH + 1));
     const tail = dataRow.text.slice(dates.end + STATE_LENGTH);
 
     return {
@@ -100,12 +99,8 @@ function readTd1Zone(rows: MrzRow[], dataRow: MrzRow, dates: DateBlock): MrzZone
         documentCode,
         issuingState,
         nationality,
-        number: numberRow && {
-            readings: longNumber ? [longNumber] : [field, ...realignedFields],
-            hasCheckDigit: true,
-            frame: numberRow.frame,
-        },
-        name: nameRow && { ...nameRow, hasExactLength: nameRow.text.length === TD1_LENGTH },
+        number: numberRow && { readings: [longNumber ?? field], hasCheckDigit: true, frame: numberRow.frame },
+        name: nameRow && { ...nameRow, fieldLength: TD1_LENGTH },
         birthDate: dates.birthDate,
         expiryDate: dates.expiryDate,
         optionalData,
@@ -122,29 +117,22 @@ function readTwoRowZone(rows: MrzRow[], dataRow: MrzRow, dates: DateBlock): MrzZ
     const nationalityText = dataRow.text.slice(numberEnd, dates.start);
     const nationality = readState(nationalityText);
     const nameRow = findNameRow(rows, dataRow, getRowLength(dataRow, dates));
-    const { documentCode, issuingState, rest, isShifted } = readHeader(nameRow?.text ?? '', nationality);
+    const { documentCode, issuingState, rest } = readHeader(nameRow?.text ?? '', nationality);
     const isVisa = /^[VY]/.test(documentCode);
     const rowLength = documentCode.startsWith('P') ? TD3_LENGTH : getRowLength(dataRow, dates);
     const [visaFormat, format] = rowLength === TD3_LENGTH ? (['MRVA', 'TD3'] as const) : (['MRVB', 'TD2'] as const);
     const field = dataRow.text.slice(0, numberEnd);
     const tail = dataRow.text.slice(dates.end);
     const longNumber = readLongNumber(field, tail.slice(0, -1));
+    const readings = longNumber ? [longNumber] : listNumberReadings(dataRow.text, numberEnd);
 
     return {
         format: isVisa ? visaFormat : format,
         documentCode,
         issuingState,
         nationality,
-        number: {
-            readings: longNumber ? [longNumber] : listNumberReadings(dataRow.text, numberEnd),
-            hasCheckDigit: true,
-            frame: dataRow.frame,
-        },
-        name: nameRow && {
-            text: rest,
-            hasExactLength: nameRow.text.length === rowLength && !isShifted,
-            frame: nameRow.frame,
-        },
+        number: { readings, hasCheckDigit: true, frame: dataRow.frame },
+        name: nameRow && { text: rest, fieldLength: rowLength - HEADER_LENGTH, frame: nameRow.frame },
         birthDate: dates.birthDate,
         expiryDate: dates.expiryDate,
         dataRow,

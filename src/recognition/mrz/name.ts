@@ -1,15 +1,18 @@
 import { type Assessment, createField } from '../confidence';
+import { extractPrintedName } from '../printed/name';
 import { findPrintedName } from '../printed/nameConfirmation';
 import type { PrintedPage } from '../printed/page';
 import { findBest } from '../ranking';
-import { formatTitleCase, isSimilar } from '../text';
+import { formatTitleCase, isSimilar, isSubsequence, splitWords } from '../text';
 import type { ExtractedField } from '../types';
 import { convertToLetters } from './characters';
-import { endsInPossibleFiller, type NameWord, repairWord, UNLIKELY_SEPARATOR } from './nameWords';
+import { endsInPossibleFiller, type NameWord, repairWord, UNLIKELY_ENDING, UNLIKELY_SEPARATOR } from './nameWords';
 import type { MrzName } from './zone';
 
 const WELL_FORMED_FIELD = /^(?:[A-Z]+(?:<[A-Z]+)*)?(?:<<[A-Z]+(?:<[A-Z]+)*)?<*$/;
-const MISREAD_TRAILING_FILLERS = /(?:<K|<[KLCS]{2,}|[KLCS]{4}|KK|EEE)<*$/;
+const MISREAD_TRAILING_FILLERS = /(?:<K|<[KLCS]{2,}|[KLCS]{4}|KK|EEE)<*$|KKK/;
+/** A field without a double filler, in which the first half of the separator may have been read as K. */
+const K_FOR_SEPARATOR = /^[A-Z]+K(?:<[A-Z]+)+<*$/;
 const POSSIBLE_GIVEN_NAME_SEPARATOR = /[A-Z]{3}[^CRS]K[A-Z]{4}/;
 /** No name follows this many fillers. */
 const MAX_GAP_LENGTH = 6;
@@ -26,11 +29,25 @@ function restoreSeparator(text: string, printedWords: string[]): string {
     return text.replace(/^([A-Z]+)[KCS]</, '$1<<');
 }
 
-function readWords(text: string, page: PrintedPage, isClean: boolean): NameWord[] {
+/** Adds the two parts of each printed word that the engine fused from two words of `text`, one of them read in full. */
+function listPrintedWords(text: string, { words }: PrintedPage): string[] {
+    const nameWords = text.match(/[A-Z]+/g) ?? [];
+
+    return words.flatMap((word) => {
+        const knownPart = nameWords.find((part) => part.length > 2 && (word.startsWith(part) || word.endsWith(part)));
+        const otherPart = word.replace(knownPart ?? word, '');
+        const isFused = otherPart.length > 1 && nameWords.some((part) => isSubsequence(part, otherPart));
+
+        return knownPart && isFused ? [word, knownPart, otherPart] : [word];
+    });
+}
+
+function readWords(text: string, page: PrintedPage, isClean: boolean, isShort: boolean): NameWord[] {
     const context = {
-        printedWords: page.words,
+        printedWords: listPrintedWords(text, page),
         printedText: page.lines.map(({ words }) => words.join('')).join('\n'),
         isClean,
+        isShort,
         readsFillerAsK: /[<KL]K[<KL]|KK/.test(text),
     };
     const words = [...text.matchAll(/[A-Z]+/g)].flatMap(({ 0: word, index }) =>
@@ -81,17 +98,27 @@ function resemblesPrintedWord(word: string, printedWords: string[]): boolean {
     });
 }
 
+/** Returns the labelled printed name if it has all letters of `words` and more, and no fused words. */
+function findFullerName(words: string[], page: PrintedPage): ExtractedField | undefined {
+    const printedName = extractPrintedName(page, null);
+    const printedWords = splitWords(printedName?.value ?? '');
+    const [letters, printedLetters] = [words.join(''), printedWords.join('')];
+    const isFuller = printedLetters.length > letters.length + 1 && isSubsequence(letters, printedLetters);
+
+    return isFuller && printedWords.length >= words.length ? printedName : undefined;
+}
+
 /** `isCleanZone` is false if another row shows that the engine confused characters. */
 export function extractMrzName(name: MrzName, page: PrintedPage, isCleanZone: boolean): ExtractedField | undefined {
-    const text = convertToLetters(
-        name.text.replace(/\?/g, '').replace(/[<KLCS]{2}[<KLCS\d]*$/, (run) => run.replace(/\d/g, 'C'))
-    );
+    const text = convertToLetters(name.text.replace(/\?/g, ''));
     const isClean =
-        name.hasExactLength &&
+        name.text.length === name.fieldLength &&
         text.length === name.text.length &&
+        !K_FOR_SEPARATOR.test(text) &&
         WELL_FORMED_FIELD.test(text) &&
         !MISREAD_TRAILING_FILLERS.test(text);
-    const words = readWords(isClean ? text : restoreSeparator(text, page.words), page, isClean);
+    const isShort = name.text.length < (name.fieldLength ?? 0);
+    const words = readWords(isClean ? text : restoreSeparator(text, page.words), page, isClean, isShort);
     const lastWord = words.at(-1);
 
     if (!lastWord) return undefined;
@@ -104,23 +131,28 @@ export function extractMrzName(name: MrzName, page: PrintedPage, isCleanZone: bo
     const unconfirmedSpellings = unconfirmedWords.flatMap(listSpellings);
     const mayBeFiller = (word: string) =>
         UNLIKELY_SEPARATOR.test(word) ||
+        UNLIKELY_ENDING.test(word) ||
         (givenNames.indexOf(word) > 0 ? /^[KLCSE]+$/ : /^[KLCSE]$/).test(word) ||
         (givenNames.includes(word) && (endsInPossibleFiller(word) || POSSIBLE_GIVEN_NAME_SEPARATOR.test(word)));
 
     const getAssessment = (): Assessment => {
         // A name without both parts may have lost one of them or its separator, unless the page prints it so.
         const isPrintedAsOnePart = isClean && page.lines.some((line) => line.words.join('') === wordTexts.join(''));
+        const isGuessed = words.some((word) => word.isGuessed);
         const hasAllParts = isPrintedAsOnePart || (surnames.length > 0 && givenNames.length > 0);
 
-        if (isComplete && hasAllParts && !words.some(({ isGuessed }) => isGuessed)) return 'sourcesAgree';
+        if (isComplete && hasAllParts && !isGuessed) return 'sourcesAgree';
         if (isClean && lastWord.end === text.length) return 'possiblyTruncated';
         if (unconfirmedSpellings.some((word) => resemblesPrintedWord(word, page.words))) return 'sourcesDisagree';
 
         const isReliable =
             isClean && isCleanZone && givenNames.length > 0 && (text === name.text || unconfirmedWords.length === 0);
 
-        return isReliable && !unconfirmedWords.some(mayBeFiller) ? 'cleanMrz' : 'unconfirmed';
+        return isReliable && !isGuessed && !unconfirmedWords.some(mayBeFiller) ? 'cleanMrz' : 'unconfirmed';
     };
 
-    return createField(formatTitleCase([...givenNames, ...surnames].join(' ')), name.frame, getAssessment());
+    const orderedWords = [...givenNames, ...surnames];
+    const field = createField(formatTitleCase(orderedWords.join(' ')), name.frame, getAssessment());
+
+    return (isShort && field.reviewReason && findFullerName(orderedWords, page)) || field;
 }

@@ -35,8 +35,11 @@ function readFrenchIdCard(dataRow: MrzRow, rows: MrzRow[]): MrzZone | undefined 
 
     const [, surnameField = '', officeCode = ''] = FRENCH_ID_NAME_ROW.exec(nameRow.text) ?? [];
     const surname = convertToLetters(surnameField).replace(/<[<KLC]*$/, '');
+    // Given names are separated by two fillers here, and by one in the ICAO formats.
+    const name = `${surname}<<${givenNames.replace(/<<(?=[A-Z])/g, '<')}`;
     const birthDate = readDate(birthField);
     const isClean = nameRow.text.length === TD2_LENGTH && dataRow.text.length === TD2_LENGTH;
+    const fieldLength = isClean && surname.length < FRENCH_SURNAME_LENGTH ? name.length : null;
     const rest =
         convertToLetters(givenNames) + birthDate.digits + birthDate.checkDigit + sex + convertToDigits(composite);
 
@@ -46,12 +49,7 @@ function readFrenchIdCard(dataRow: MrzRow, rows: MrzRow[]): MrzZone | undefined 
         issuingState: 'FRA',
         nationality: 'FRA',
         number: { readings: [number], hasCheckDigit: true, frame: dataRow.frame },
-        name: {
-            // Given names are separated by two fillers here, and by one in the ICAO formats.
-            text: `${surname}<<${givenNames.replace(/<<(?=[A-Z])/g, '<')}`,
-            hasExactLength: isClean && surname.length < FRENCH_SURNAME_LENGTH,
-            frame: mergeFrames([nameRow.frame, dataRow.frame]),
-        },
+        name: { text: name, fieldLength, frame: mergeFrames([nameRow.frame, dataRow.frame]) },
         birthDate,
         dataRow,
         rows: [nameRow, dataRow],
@@ -81,7 +79,7 @@ function readFrenchLicence(dataRow: MrzRow): MrzZone | undefined {
         documentCode: DRIVING_LICENCE_CODE,
         issuingState: 'FRA',
         number: { readings: [numberField.slice(0, -1).replace(/O/g, '0')], hasCheckDigit: false, frame: dataRow.frame },
-        name: { text: surname, hasExactLength: false, frame: dataRow.frame },
+        name: { text: surname, fieldLength: null, frame: dataRow.frame },
         expiryDate,
         dataRow,
         rows: [dataRow],
@@ -103,7 +101,7 @@ function readSwissLicence(dataRow: MrzRow, rows: MrzRow[]): MrzZone | undefined 
         documentCode: DRIVING_LICENCE_CODE,
         issuingState: 'CHE',
         number: { readings: [convertToDigits(number)], hasCheckDigit: false, frame: dataRow.frame },
-        name: nameRow && { ...nameRow, hasExactLength: nameRow.text.length === TD1_LENGTH },
+        name: nameRow && { ...nameRow, fieldLength: TD1_LENGTH },
         birthDate: readUncheckedDate(birthText),
         dataRow,
         rows: nameRow ? [dataRow, nameRow] : [dataRow],

@@ -1,15 +1,16 @@
 import type { Assessment } from '../confidence';
 import { findBest } from '../ranking';
-import { includesSimilar } from '../text';
+import { includesSimilar, isSubsequence } from '../text';
 import { convertToDigits, hasValidCheckDigit } from './characters';
 import { encodeNumberField, SHORT_NUMBER_LENGTH } from './composite';
+import { NUMBER_FIELD_LENGTH } from './numberReadings';
 import { changesDigit, isLookalike, listLookalikeFields, replaceLetterO, replaceRoundLetters } from './numberVariants';
 import type { MrzNumber } from './zone';
 
 const USUAL_NUMBER = /^[A-Z]{0,3}[\d<]+$/;
 const MIN_NUMBER_LENGTH = 5;
 /** G/6, S/8, L/1 and K/< have the same check digit. This matches such a letter where the other is more likely. */
-const UNLIKELY_LETTER = /^(.{0,2}\d+)([GSL])(\d*)$|^(.*\d)(K+)()$/;
+const UNLIKELY_LETTER = /^.{0,2}\d+[GSL](?:\d+[A-Z]?)?$|\dK+$/;
 const EQUIVALENT_DIGITS: Record<string, string> = { G: '6', S: '8', L: '1' };
 
 interface NumberContext {
@@ -49,24 +50,35 @@ function listPrintedFields(reading: string, printedNumbers: string[]): string[] 
         .map((number) => number.padEnd(numberLength, '<') + digits.slice(-1));
 }
 
+/** Returns the field of the printed number that passes the check digit of `reading` and has the characters it lost. */
+function restoreLostCharacters(reading: string, printedNumbers: string[]): string | undefined {
+    const digits = convertToDigits(reading.replace(/[<?]/g, ''));
+    const isShort = reading.replace(/<+$/, '').length < NUMBER_FIELD_LENGTH;
+
+    if (!isShort || digits.length <= MIN_NUMBER_LENGTH) return undefined;
+
+    return printedNumbers
+        .filter(({ length }) => length <= SHORT_NUMBER_LENGTH)
+        .map((number) => number.padEnd(SHORT_NUMBER_LENGTH, '<') + digits.slice(-1))
+        .find((field) => isValidField(field) && isSubsequence(digits, convertToDigits(field)));
+}
+
 function hasUnlikelyLetter(value: string, pattern: RegExp | null): boolean {
     if (!UNLIKELY_LETTER.test(value)) return false;
 
     const alternative = value
         .replace(/K+$/, '')
-        .replace(/[GSL](?=\d*$)/, (letter) => EQUIVALENT_DIGITS[letter] ?? letter);
+        .replace(/[GSL](?=(?:\d+[A-Z]?)?$)/, (letter) => EQUIVALENT_DIGITS[letter] ?? letter);
 
     return pattern?.test(alternative) ?? true;
 }
 
 /** Tests whether a printed number has the shape of `value`, but a letter where `value` has a digit or the reverse. */
 function isPrintedDifferently(value: string, printedNumbers: string[]): boolean {
-    return printedNumbers.some(
-        (number) =>
-            number.length >= value.length - 1 &&
-            convertToDigits(value).includes(convertToDigits(number)) &&
-            !replaceRoundLetters(value).includes(replaceRoundLetters(number))
-    );
+    return printedNumbers
+        .filter((number) => number.length >= value.length - 1)
+        .filter((number) => convertToDigits(value).includes(convertToDigits(number)))
+        .some((number) => !replaceRoundLetters(value).includes(replaceRoundLetters(number)));
 }
 
 function fitsPattern(field: string, { pattern }: NumberContext): boolean {
@@ -93,11 +105,15 @@ function chooseField(readings: string[], printedFields: string[], context: Numbe
         // One guess in ten passes the check digit by chance, so a clean zone admits none without other support.
         if (isGuess && context.isClean && !isPrinted && !isDictated) return -Infinity;
 
+        // A printed number that the MRZ does not resemble may be a misread that passes by chance.
+        const printedScore = readings.some((item) => isLookalike(item, field)) ? 8 : 3;
+
         return (
-            8 * Number(fitsPattern(field, context)) +
-            4 * Number(isPrinted) +
-            2 * Number(!isGuess) +
-            Number(USUAL_NUMBER.test(field))
+            16 * Number(fitsPattern(field, context)) +
+            printedScore * Number(isPrinted) +
+            4 * Number(!isGuess) +
+            2 * Number(USUAL_NUMBER.test(field)) +
+            Number(readings.includes(field))
         );
     });
 }
@@ -112,7 +128,8 @@ function assessField(field: string, readings: string[], printedFields: string[],
     );
 
     if (hasValidRival) return printedFields.length > 0 ? 'sourcesDisagree' : 'unconfirmed';
-    if (hasUnlikelyLetter(value, pattern) && !(isPrinted && isClean)) return 'unconfirmed';
+    if (hasUnlikelyLetter(value, pattern) && !(isPrinted && isClean && isSameField(field, reading)))
+        return 'unconfirmed';
     // A misread printed number also passes one time in ten, so it confirms only what the MRZ resembles.
     if (isPrinted) return readings.some((item) => isLookalike(item, field)) ? 'sourcesAgree' : 'sourcesDisagree';
     if (!isSameField(field, reading)) return isValidField(reading) ? 'unconfirmed' : 'checkDigitFailed';
@@ -133,6 +150,10 @@ export function repairNumber({ readings, hasCheckDigit }: MrzNumber, context: Nu
 
         return { value: reading.replace(/[<?]/g, ''), field: reading, assessment };
     }
+
+    const restoredField = restoreLostCharacters(reading, printedNumbers);
+
+    if (restoredField) return { value: getValue(restoredField), field: restoredField, assessment: 'unconfirmed' };
 
     const printedFields = [...new Set(readings.flatMap((item) => listPrintedFields(item, printedNumbers)))];
     const field = chooseField(readings, printedFields, context);

@@ -15,25 +15,21 @@ export function readLongNumber(field: string, optionalData: string): string | nu
 }
 
 /** Returns the number fields that remain of `text` without its doubled characters. */
-export function listRealignedFields(text: string): string[] {
+function listRealignedFields(text: string): string[] {
     if (text.length <= NUMBER_FIELD_LENGTH) return [text];
     if (text.length > NUMBER_FIELD_LENGTH + MAX_SURPLUS_LENGTH) return [];
 
-    return [...new Set([...new Set(removeDoubledCharacter(text))].flatMap(listRealignedFields))].slice(
-        0,
-        MAX_READING_COUNT
-    );
+    const fields = [...new Set(removeDoubledCharacter(text))].flatMap(listRealignedFields);
+
+    return [...new Set(fields)].slice(0, MAX_READING_COUNT);
 }
 
 /** `numberEnd` is where the field ends in `rowText` if the nationality after it has no lost or added character. */
 export function listNumberReadings(rowText: string, numberEnd: number): string[] {
     const text = rowText.slice(0, numberEnd);
-    const readings = [
-        ...listRealignedFields(text),
-        rowText.slice(0, NUMBER_FIELD_LENGTH),
-        ...listRealignedFields(text.slice(0, -1)).filter(({ length }) => length === NUMBER_FIELD_LENGTH),
-        text.slice(-NUMBER_FIELD_LENGTH),
-    ];
+    // The nationality may have a doubled character too.
+    const shiftedFields = listRealignedFields(text.slice(0, -1)).filter(({ length }) => length === NUMBER_FIELD_LENGTH);
+    const [firstField, lastField] = [rowText.slice(0, NUMBER_FIELD_LENGTH), text.slice(-NUMBER_FIELD_LENGTH)];
 
-    return [...new Set(readings)];
+    return [...new Set([...listRealignedFields(text), firstField, ...shiftedFields, lastField])];
 }

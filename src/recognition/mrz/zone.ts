@@ -32,8 +32,8 @@ export interface MrzNumber {
 
 export interface MrzName {
     text: string;
-    /** True if the row has the length of its format, so no character was lost or added. */
-    hasExactLength: boolean;
+    /** The length that `text` has if no character was lost or added; null if the field may omit part of the name. */
+    fieldLength: number | null;
     frame: Frame;
 }
 

@@ -5,6 +5,7 @@ import { findBest } from '../ranking';
 import type { ExtractedField } from '../types';
 import type { PrintedDate } from './dates';
 import { isLegible, type LabelledValue, labelValues } from './labelledValues';
+import type { Label } from './labels';
 import type { PrintedPage } from './page';
 
 type DateKind = 'birth' | 'issue' | 'expiry';
@@ -24,12 +25,19 @@ function listReadings({ readings, hasCentury }: PrintedDate, kind: DateKind, ref
         .filter((date) => date <= referenceDate);
 }
 
-/** A label of the period of validity precedes two dates, of which the second is the expiry date. */
-function labelDates({ dates, labels }: PrintedPage): LabelledValue<PrintedDate>[] {
-    const labelledDates = labelValues(
-        dates,
-        labels.filter(({ kind }) => DATE_KINDS.includes(kind))
+/** Omits each date that directly follows the label of another field, such as the revision date of a licence. */
+function listFieldDates({ lines }: PrintedPage): PrintedDate[] {
+    return lines.flatMap(({ dates, labels }) =>
+        dates.filter(
+            ({ start }) => !labels.some(({ kind, end }) => kind === 'other' && end <= start && start - end <= 2)
+        )
     );
+}
+
+/** A label of the period of validity precedes two dates, of which the second is the expiry date. */
+function labelDates(dates: PrintedDate[], labels: Label[]): LabelledValue<PrintedDate>[] {
+    const dateLabels = labels.filter(({ kind }) => DATE_KINDS.includes(kind));
+    const labelledDates = labelValues(dates, dateLabels);
     const [first, second] = labelledDates.filter(({ kind, isAdjacent }) => kind === 'expiry' && isAdjacent);
 
     if (!first || first.value.line !== second?.value.line) return labelledDates;
@@ -106,11 +114,9 @@ function confirmIssueDate(issueDate: ExtractedField | undefined, mrzExpiryDate: 
 
 /** Returns the three dates of a page. `mrzDates` take precedence, and bound the printed dates. */
 export function extractPrintedDates(page: PrintedPage, mrzDates: DateFields, referenceDate: CalendarDate): DateFields {
-    const labelledDates = labelDates(page).filter(
+    const dates = listFieldDates(page);
+    const labelledDates = labelDates(dates, page.labels).filter(
         ({ value }) => !isPrintedAs(value, mrzDates.birthDate) && !isPrintedAs(value, mrzDates.expiryDate)
-    );
-    const unlabelledDates = page.lines.flatMap(({ dates, labels }) =>
-        labels[0]?.kind === 'other' && labels.length === 1 ? [] : dates
     );
     const fields = {
         birthDate: mrzDates.birthDate ?? readLabelledDate(labelledDates, 'birth', referenceDate),
@@ -118,9 +124,9 @@ export function extractPrintedDates(page: PrintedPage, mrzDates: DateFields, ref
         expiryDate: mrzDates.expiryDate ?? readLabelledDate(labelledDates, 'expiry', referenceDate),
     };
 
-    fields.birthDate ??= guessDate(unlabelledDates, 'birth', fields, referenceDate);
-    fields.expiryDate ??= guessDate(unlabelledDates, 'expiry', fields, referenceDate);
-    fields.issueDate ??= guessDate(unlabelledDates, 'issue', fields, referenceDate);
+    fields.birthDate ??= guessDate(dates, 'birth', fields, referenceDate);
+    fields.expiryDate ??= guessDate(dates, 'expiry', fields, referenceDate);
+    fields.issueDate ??= guessDate(dates, 'issue', fields, referenceDate);
 
     const values = [fields.birthDate, fields.issueDate, fields.expiryDate].flatMap((field) => field?.value ?? []);
     const isChronological = values.every((value, index) => value >= (values[index - 1] ?? ''));

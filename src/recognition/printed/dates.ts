@@ -17,6 +17,7 @@ const YEAR = '(?:19\\d\\d|2[01]\\d\\d|9999)';
 const SEPARATOR = '(?: ?[./,年月년월-] ?| )';
 /** In order of precedence: a later pattern cannot match characters that an earlier one took. */
 const DATE_PATTERNS = [
+    `(?<!\\d)${YEAR}[/-][A-Z]{3}[/-]\\d\\d(?!\\d)`,
     `(?<!\\d)${YEAR}${SEPARATOR}\\d\\d?${SEPARATOR}\\d\\d?(?![./-]?\\d{3})(?!\\d)`,
     `(?<!\\d|\\d\\d/)\\d\\d?${SEPARATOR}\\d\\d?${SEPARATOR}${YEAR}(?!\\d(?![A-D]))`,
     `\\d\\d?[ ./-]{0,2}(?:\\d\\d?月 ?/? ?)?[A-Z05][A-Z][A-Z /.]{1,18}?[ ./-]{0,2}(?:${YEAR}|\\d\\d(?=\\d\\d[A-Z]{3}|\\D|$))`,
@@ -42,23 +43,23 @@ function findMonth(text: string): number | null {
             .replace(/0(?=[A-Z]{2})/g, 'O')
             .replace(/5(?=EP)/g, 'S')
             .match(/[A-Z]{3,}/g) ?? [];
+    // Such a day has two digits, unlike the field number in `1 MARTIN 15 SEX`.
+    const isFused = (word: string) => word.length >= 6 && /^\d\d/.test(text);
     const months = new Set(
-        words.flatMap(
-            (word) => parseMonthName(word) ?? (word.length >= 6 ? parseMonthName(word.slice(0, 3)) : null) ?? []
-        )
+        words.flatMap((word) => parseMonthName(word) ?? (isFused(word) ? parseMonthName(word.slice(0, 3)) : null) ?? [])
     );
 
     return months.size === 1 ? ([...months][0] ?? null) : null;
 }
 
-/** Returns day, month and year for a named month, and otherwise the numbers in printed order. */
+/** Returns the three parts of a date as numbers in printed order, except that a named month is always the second. */
 function splitDateParts(text: string): string[] | null {
     const numbers: string[] = text.match(/\d+/g) ?? [];
 
     if (/[A-Z]/.test(text)) {
         const month = findMonth(text);
 
-        return month ? [/\d\d?/.exec(text)?.[0] ?? '', String(month), numbers.at(-1) ?? ''] : null;
+        return month ? [/\d{4}|\d\d?/.exec(text)?.[0] ?? '', String(month), numbers.at(-1) ?? ''] : null;
     }
 
     if (numbers.length === 3) return numbers;
@@ -110,7 +111,7 @@ export function findDates(line: PrintedLine, dateOrder: DateOrder | undefined, r
                 ...createSpan(line, index, index + text.length),
                 readings: [...new Set(readings)],
                 hasCentury: parts.some(({ length }) => length === 4),
-                isDoubtful: !/^\d\d?\D+\d+\D+\d+$|^\d{4}\D+\d\d?\D+\d\d?$|^\d\d\D*[A-Z]{3}\D*\d+$|^[A-Z]/.test(text),
+                isDoubtful: !/^\d\d?\D+\d+\D+\d+$|^\d{4}\D+\d\d?\D+\d\d?$|^\d+\D*[A-Z]{3}\D*\d+$|^[A-Z]/.test(text),
             });
 
             return '#'.repeat(text.length);

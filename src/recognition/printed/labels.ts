@@ -19,18 +19,23 @@ const COMMON_LABELS: Record<LabelKind, string> = {
     givenNames:
         'given names|given name|first name|first names|forenames|secondary identifier|FN|prenoms|prenom|Vornamen|Vorname|nombres|voornamen|imiona',
     fullName: 'name|full name|nome|nombre|naam|姓名|氏名|성명',
-    other: 'place of birth|place of issue|nationality|authority|signature|address|sex|class|restrictions|donor|height|eyes|REV|DD|personal no|control number|father name|fathers name|mother name|post name|type',
+    other: 'place of birth|place of issue|nationality|authority|signature|address|sex|class|restrictions|donor|height|eyes|REV|DD|personal no|control number|father name|fathers name|mother name|middle name|post name|type',
 };
-/** The numbered fields that the EU and the AAMVA licence designs share. */
+/** The field numbers that the EU and the AAMVA licence designs share, and the `ID` of some US states. */
 const NUMBERED_KINDS: Record<string, LabelKind> = {
     1: 'surname',
     2: 'givenNames',
     3: 'birth',
     '4A': 'issue',
     '4B': 'expiry',
+    ID: 'number',
 };
-const NUMBERED_LABEL =
-    /^[^A-Z\d]{0,2}([1235])(?:[.)]?\s*(?=[A-Z]|$)|[.)]?\s+(?=\d)|\.(?=\d\d\D\d\d\D\d\d|\d{5}))|(?<![A-Z\d])(4 ?[A-D])(?:[.)]|(?=\s|$|ISS|EXP|LIC|DL|NUM|\d\d\D\d\d\D))/g;
+/** At the start of a line, the delimiter of a field number may be lost. */
+const LEADING_NUMBER = /^[^A-Z\d]{0,2}([1235])(?:[.,)]?\s*(?=[A-Z]|$)|[.,)]?\s+(?=\d)|\.(?=\d\d\D\d\d\D\d\d|\d{5}))/;
+/** In a merged row, a field number follows the value of the previous field. */
+const INNER_NUMBER = /(?<=[A-Z] |\d{4} )(2(?=\.? ?[A-Z]{2})|[35](?=\. ))\.?/;
+const LETTERED_NUMBER = /(?<![A-Z\d])(4 ?[A-D])(?:[.,)]|NO\b|(?=\s|$|ISS|EXP|LIC|DL|NUM|\d\d\D\d\d\D))|^(ID)(?![A-Z])/;
+const NUMBERED_LABEL = new RegExp(`${LEADING_NUMBER.source}|${INNER_NUMBER.source}|${LETTERED_NUMBER.source}`, 'g');
 const AAMVA_COUNTRIES = ['US', 'CA'];
 /** A shorter label matches only as a whole word. A longer one also matches where the engine dropped the spaces. */
 const MIN_FUSED_LENGTH = 6;
@@ -82,7 +87,7 @@ function findNumberedLabels(line: PrintedLine, template: Template): Label[] {
     const numberKey = AAMVA_COUNTRIES.includes(template.country ?? '') ? '4D' : '5';
 
     return [...line.text.matchAll(NUMBERED_LABEL)].map((match) => {
-        const key = (match[1] ?? match[2] ?? '').replace(' ', '');
+        const key = match.slice(1).join('').replace(' ', '');
         const kind = key === numberKey ? 'number' : (NUMBERED_KINDS[key] ?? 'other');
 
         return { ...createSpan(line, match.index, match.index + match[0].length), kind };

@@ -66,14 +66,12 @@ function assessNumber(number: PrintedNumber, page: PrintedPage, pattern: RegExp 
 export function extractPrintedNumber(page: PrintedPage, template: Template | null): ExtractedField | undefined {
     const pattern = getNumberPattern(template);
     const labelledNumber = labelValues(page.numbers, page.labels).find(({ kind }) => kind === 'number');
-    const number = labelledNumber ? chooseGrouping(labelledNumber.value, page, pattern) : guessNumber(page, pattern);
+    const firstGroup = labelledNumber?.value ?? guessNumber(page, pattern);
+    const number = firstGroup && chooseGrouping(firstGroup, page, pattern);
 
-    return (
-        number &&
-        createField(
-            number.text,
-            number.frame,
-            labelledNumber?.isAdjacent ? assessNumber(number, page, pattern) : 'unconfirmed'
-        )
-    );
+    if (!number) return undefined;
+
+    const assessment = labelledNumber?.isAdjacent ? assessNumber(number, page, pattern) : 'unconfirmed';
+
+    return createField(number.text, number.frame, assessment);
 }

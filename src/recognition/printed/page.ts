@@ -12,6 +12,7 @@ const MAX_LINE_LENGTH = 200;
 const MIN_NUMBER_LENGTH = 5;
 /** A number may have a short prefix and continue in groups: `ZS 000 177`. */
 const NUMBER_WORD = /[A-Z\d*][A-Z\d*/-]*/g;
+const GROUP_SEPARATOR = /^(?:\.| ?-? ?)$/;
 const MAX_GROUP_COUNT = 5;
 const LICENCE_LEGEND = /4A\.\D{4,}4B\.\D{4}|^1\.\D{4,}2\.\D{4,}3\.\D{4}/;
 
@@ -63,7 +64,7 @@ function findNumbers(line: AnalyzedLine): PrintedNumber[] {
         for (const { word, index, end } of words.slice(wordIndex, wordIndex + MAX_GROUP_COUNT)) {
             const isGroup = /\d/.test(word) || word.length <= (index === start ? 3 : 1);
 
-            if (!isGroup || !/^[ .]?$/.test(text.slice(previousEnd, index))) break;
+            if (!isGroup || !GROUP_SEPARATOR.test(text.slice(previousEnd, index))) break;
 
             const number = normalizeDocumentNumber(text.slice(start, end));
 

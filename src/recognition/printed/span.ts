@@ -62,6 +62,8 @@ export function getLabelDistance(label: Span & { followsValue?: boolean }, value
     }
 
     const horizontalGap = Math.max(0, gapAfter, gapBefore);
+    // Of two labels above a value, the one that starts in the same column is nearer.
+    const columnOffset = Math.abs(valueFrame.left - labelFrame.left) / lineHeight / 100;
 
-    return Math.abs(rowOffset) + horizontalGap + (rowOffset < 0 ? REVERSED_ORDER_PENALTY : 0);
+    return Math.abs(rowOffset) + horizontalGap + columnOffset + (rowOffset < 0 ? REVERSED_ORDER_PENALTY : 0);
 }

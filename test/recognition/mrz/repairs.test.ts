@@ -32,6 +32,32 @@ describe('check digits', () => {
         );
     });
 
+    test('flags every field if the composite check digit of a clean row is altered', () => {
+        const page = [...PASSPORT_PRINTED_TEXT, PASSPORT_NAME_ROW, PASSPORT_DATA_ROW.replace('<6', '<7')];
+
+        expect(readPage(page).expiryDate).toBe('2031-03-09 (checkDigitFailed)');
+    });
+
+    test('flags only the values that are not printed if the composite check digit of a misread row fails', () => {
+        const page = ['C4T7K2M91', '09.03.2031', PASSPORT_NAME_ROW, PASSPORT_DATA_ROW.replace('<<<6', 'K4')];
+
+        expect(readPage(page)).toEqual({
+            docNumber: 'C4T7K2M91',
+            holderName: 'Lena Beispiel (checkDigitFailed)',
+            birthDate: '1988-04-12 (checkDigitFailed)',
+            expiryDate: '2031-03-09',
+        });
+    });
+
+    test('flags every field if a digit of the number is altered in a misread row', () => {
+        const dataRow = PASSPORT_DATA_ROW.replace('M91', 'M92').replace('<<<6', 'K6');
+
+        expect(readPage([...PASSPORT_PRINTED_TEXT, PASSPORT_NAME_ROW, dataRow])).toMatchObject({
+            docNumber: 'C4T7K2M92 (checkDigitFailed)',
+            expiryDate: '2031-03-09 (checkDigitFailed)',
+        });
+    });
+
     test('reads letters in a date as digits', () => {
         expect(readPage(misread(createMrz('TD3'), '8804123F3103094', 'B8O4I23F31D3094'))).toMatchObject({
             birthDate: '1988-04-12',
@@ -82,8 +108,38 @@ describe('numbers', () => {
         );
     });
 
+    test.each(['TD1', 'TD3'] as const)('restores a character that a %s row lost from the printed number', (format) => {
+        expect(readPage(['HF3920571', ...misread(createMrz(format), '3920', '390')]).docNumber).toBe(
+            'HF3920571 (unconfirmed)'
+        );
+    });
+
+    test('flags a letter among digits in a number that ends in a letter', () => {
+        expect(readPage(misread(createMrz('TD3', { number: 'H3860571C' }), '386', '3S6')).docNumber).toBe(
+            'H3S60571C (unconfirmed)'
+        );
+    });
+
     test('flags a number that fails the pattern of the chosen template', () => {
         expect(readPage(createMrz('TD3'), 'gb-passport').docNumber).toBe('HF3920571 (patternMismatch)');
+    });
+});
+
+describe('rows', () => {
+    test('separates a row from the printed text that the engine merged with it', () => {
+        const [numberRow, dataRow, nameRow] = createMrz('TD1', { code: 'ID' });
+
+        expect(readPage([`10.03.2021 ${numberRow}`, `${dataRow} Authority`, `Signature ${nameRow}`])).toMatchObject({
+            docNumber: 'HF3920571',
+            holderName: 'Nora Example',
+            expiryDate: '2031-03-09',
+        });
+    });
+
+    test('reads a guillemet as two fillers although one gives the length of another format', () => {
+        const germanDataRow = PASSPORT_DATA_ROW.replace(/<</g, '«');
+
+        expect(readPage([PASSPORT_NAME_ROW, germanDataRow]).docNumber).toBe('C4T7K2M91');
     });
 });
 
@@ -140,6 +196,41 @@ describe('names', () => {
 
     test('accepts the transliteration of an accented printed name', () => {
         expect(readName('MUELLER<<JOERG<<<K<', ['MÜLLER', 'Jörg'])).toBe('Joerg Mueller');
+    });
+
+    test.each([
+        ['an I', 'BEISPIEL', 'BESPEL', 'Lena Beispiel'],
+        ['other letters', 'BEISPIEL', 'BEISIE', 'Lena Beispiel (unconfirmed)'],
+        ['its start', 'P<D<<BE', '', 'Lena Beispiel (unconfirmed)'],
+    ])('restores from the printed name a row that lost %s', (_, text, misreadText, expectedName) => {
+        const rows = [PASSPORT_NAME_ROW.replace(text, misreadText), PASSPORT_DATA_ROW];
+
+        expect(readPage([...PASSPORT_PRINTED_TEXT, ...rows]).holderName).toBe(expectedName);
+    });
+
+    test('restores a lost letter from printed words that the engine fused', () => {
+        const rows = misread(createMrz('TD3', { name: 'EXAMPLE<<DANIEL<JAMES' }), 'JAMES', 'AMES');
+
+        expect(readPage(['EXAMPLE', 'DANIELJAMES', ...rows]).holderName).toBe('Daniel James Example (unconfirmed)');
+    });
+
+    test.each([
+        ['BEISPIEL<<MARK', 'MAR', 'Mar Beispiel (unconfirmed)'],
+        ['BEISPIEL<<CHLOE<<<C', 'HLOE', 'Hloe Beispiel (unconfirmed)'],
+    ])('flags %s if the printed name lost a letter that resembles a filler', (name, printedName, expectedName) => {
+        expect(readName(name, ['BEISPIEL', printedName])).toBe(expectedName);
+    });
+
+    test('does not split a word of a clean row where the printed name has a digit for S', () => {
+        expect(readName('MUSTERMANN<<LENA', ['MU5TERMANN', 'LENA'])).toBe('Lena Mustermann (sourcesDisagree)');
+    });
+
+    test.each([
+        ['NOVAK<<LENAC<<<CCC', 'Lena Novak (unconfirmed)'],
+        ['KOVAC<<ISAAC<<<CCC', 'Isaac Kovac (unconfirmed)'],
+        ['EXAMPLEK<NORA', 'Nora Example (unconfirmed)'],
+    ])('tells the last letter of a word from a misread filler in %s', (name, expectedName) => {
+        expect(readName(name)).toBe(expectedName);
     });
 
     test('flags a name whose row lost a character', () => {

@@ -23,6 +23,7 @@ describe('dates', () => {
         '09 MAR/MARS 31',
         'March 9, 2031',
         '2031-03-09',
+        '2031-Mar-09',
         '9.3.2031',
         '2031年3月9日',
     ])('reads %s', (text) => {
@@ -56,6 +57,17 @@ describe('dates', () => {
         ];
 
         expect(readPage(lines, 'custom')).toEqual({ issueDate: '2021-03-10', expiryDate: '2031-03-09' });
+    });
+
+    test('assigns dates to their labels if the engine merged the columns', () => {
+        expect(readPage(['Date of birth Date of issue', '12.04.1988 10.03.2021'], 'custom')).toEqual({
+            birthDate: '1988-04-12',
+            issueDate: '2021-03-10',
+        });
+    });
+
+    test('does not take the revision date of a licence for an illegible expiry date', () => {
+        expect(readPage(['EXP 03/0', 'REV 07/01/2018'], 'us-driver-license')).toEqual({});
     });
 
     test('flags dates without labels, which it assigns by their order', () => {
@@ -130,6 +142,34 @@ describe('licences', () => {
             issueDate: '2021-03-10',
             expiryDate: '2031-03-09',
         });
+    });
+
+    test.each([
+        ['us-driver-license', ['1 MARTIN 12 Restrictions NONE', '2 NORA 9a End NONE']],
+        ['us-driver-license', ['1 MARTIN 2 NORA']],
+        ['us-driver-license', ['DRIVER LICENSE', 'MARTIN', 'NORA', '2345 EXAMPLE STREET']],
+        ['us-driver-license', ['Name', 'MARTIN', 'NORA', 'Address']],
+        ['au-driver-licence', ['VICTORIA AUSTRALIA', 'NORA MARTIN', '77 EXAMPLE RD']],
+        ['pl-driving-licence', ['1. MARTIN 2. NORA']],
+        ['de-driving-licence', ['1, MARTIN', '2, NORA']],
+        ['gb-driving-licence', ['MARTIN', 'NORA', '12.04.1988 UNITED KINGDOM', '09.03.2031']],
+    ])('finds the name on %s in %j', (templateId, page) => {
+        expect(readPage(page, templateId).holderName).toBe('Nora Martin (unconfirmed)');
+    });
+
+    test('reads a second surname from the line between fields 1 and 2', () => {
+        expect(readPage(['1. EJEMPLO', 'MUESTRA', '2. NORA'], 'es-driving-licence').holderName).toBe(
+            'Nora Ejemplo Muestra (unconfirmed)'
+        );
+    });
+
+    test.each([
+        ['us-driver-license', 'ID 123 456 789', '123456789'],
+        ['us-driver-license', 'S 100 200 300 400', 'S100200300400'],
+        ['us-driver-license', '4dNO.TL123456', 'TL123456'],
+        ['ca-driver-licence', '4d NUMBER E1234 - 56789 - 80412', 'E12345678980412'],
+    ])('reads the number on %s from %s', (templateId, text, expectedNumber) => {
+        expect(readPage([text], templateId).docNumber).toBe(`${expectedNumber} (unconfirmed)`);
     });
 
     test('flags a number whose first letter may belong to the label', () => {
