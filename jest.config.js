@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship untranspiled source or only ES modules. */
 const TRANSFORMED_PACKAGES = [
     'react-native',
@@ -30,6 +32,8 @@ function createAppProject(platform, testMatch) {
 
 module.exports = {
     testTimeout: 120_000,
+    // The default leaves one core idle, which halves the throughput of a 2-core machine.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
         {
             displayName: 'node',
