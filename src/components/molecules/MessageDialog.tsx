@@ -12,7 +12,7 @@ interface MessageDialogProps {
     message: string;
     /** Called for a tap outside and for the Android back button. */
     onDismiss(): void;
-    /** The buttons, stacked. They stay in view while a long message scrolls. */
+    /** The buttons, stacked. */
     children: ReactNode;
 }
 
@@ -24,15 +24,15 @@ export function MessageDialog({ title, message, onDismiss, children }: MessageDi
     return (
         <Portal>
             <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-                <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
+                <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
                     <AppText variant="heading" role="heading" isCentered>
                         {title}
                     </AppText>
                     <AppText color={colors.textSecondary} isCentered>
                         {message}
                     </AppText>
+                    <View style={styles.buttons}>{children}</View>
                 </ScrollView>
-                <View style={styles.buttons}>{children}</View>
             </Dialog>
         </Portal>
     );
@@ -75,6 +75,6 @@ export function ConfirmDialog({
 const useStyles = createThemedStyles((colors) => ({
     dialog: { maxHeight: '85%', borderRadius: RADII.sheet, backgroundColor: colors.raisedSurface },
     scrollView: { flexGrow: 0 },
-    content: { gap: 8, paddingHorizontal: 20 },
-    buttons: { gap: 4, padding: 20, paddingBottom: 12 },
+    content: { gap: 8, paddingHorizontal: 20, paddingBottom: 12 },
+    buttons: { gap: 4, marginTop: 12 },
 }));

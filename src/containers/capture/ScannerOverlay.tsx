@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/atoms/AppText';
 import { Pill } from '../../components/atoms/Pill';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import type { Draft } from '../../domain/draft';
 import { formatList } from '../../domain/labels';
 import { MAX_PAGE_COUNT } from '../../domain/limits';
@@ -21,6 +22,7 @@ const BRACKET_LENGTH = 32;
 const BRACKET_STROKE = 3;
 /** The height that the guidance above the frame and the status below it need together. */
 const TEXT_CLEARANCE = 128;
+const LARGE_TEXT_CLEARANCE = 184;
 
 interface ScannerOverlayProps {
     draft: Draft;
@@ -79,7 +81,8 @@ export function ScannerOverlay({ draft, template, scans, pageCount }: ScannerOve
     const readOnlyPersonIds = useReadOnlyPersonIds();
     const readOnlyNames = usePeople().flatMap(({ id, name }) => (readOnlyPersonIds.has(id) ? name : []));
     const aspectRatio = getFrameAspectRatio(template);
-    const frameWidth = Math.min(size.width - 2 * SCREEN_MARGIN, (size.height - TEXT_CLEARANCE) * aspectRatio);
+    const textClearance = useHasLargeText() ? LARGE_TEXT_CLEARANCE : TEXT_CLEARANCE;
+    const frameWidth = Math.min(size.width - 2 * SCREEN_MARGIN, (size.height - textClearance) * aspectRatio);
     const status = progress ? { label: progress.label, tone: 'neutral' as const } : getLastPageStatus(draft, scans);
 
     return (
