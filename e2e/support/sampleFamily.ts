@@ -10,5 +10,5 @@ export async function openModifiedSample(page: Page, statements: string[]) {
 
         for (const sql of sqlStatements) await connection.runAsync(sql);
     }, statements);
-    await openApp(page);
+    await openApp(page, { hasSampleFamily: true });
 }

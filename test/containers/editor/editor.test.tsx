@@ -469,6 +469,7 @@ describe('drafts', () => {
         await keepAsDraft();
         await pressButton('Scan a document');
         await pressButton('Continue the draft');
+        await waitFor(() => expect(screen.getByLabelText('Thumbnail')).not.toBeEmptyElement());
 
         expect(getFieldValue('Passport number')).toBe('533401372');
     });
