@@ -22,10 +22,6 @@ function isReviewReason(assessment: Assessment): assessment is ReviewReason {
     return CONFIDENCES[assessment] < REVIEW_THRESHOLD;
 }
 
-export function isConfirmed({ confidence }: ExtractedField): boolean {
-    return confidence === CONFIDENCES.sourcesAgree;
-}
-
 export function createField(value: string, frame: Frame, assessment: Assessment): ExtractedField {
     const field = { value, frame, confidence: CONFIDENCES[assessment] };
 

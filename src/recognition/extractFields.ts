@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../domain/calendarDate';
 import type { Template } from '../domain/template';
 import { getGenericTemplate, getTemplate } from '../templates/lookup';
-import { createField, isConfirmed } from './confidence';
+import { createField } from './confidence';
 import { detectDocument } from './mrz/detectDocument';
 import { extractMrzFields, type MrzContext } from './mrz/extractMrzFields';
 import { findIcaoZone } from './mrz/icaoZone';
@@ -36,7 +36,11 @@ function fitsPattern(docNumber: ExtractedField | undefined, template: Template |
     return !docNumber || (getNumberPattern(template)?.test(docNumber.value) ?? true);
 }
 
-function flagFields(fields: Fields, reason: ReviewReason, shouldFlag: (field: ExtractedField) => boolean): Fields {
+function flagFields(
+    fields: Fields,
+    reason: ReviewReason,
+    shouldFlag: (field: ExtractedField) => boolean = () => true
+): Fields {
     return Object.fromEntries(
         Object.entries(fields).map(([key, field]) => [
             key,
@@ -90,14 +94,13 @@ function extractWithZone(zone: MrzZone, input: ExtractionInput, chosenTemplate: 
     const printedLines = lines.filter((line) => !mrzLines.has(line) && !MRZ_REMAINS.test(line.text));
     const page = analyzePage(printedLines, template, referenceDate);
     const context = { page, template, isTemplateChosen: template === chosenTemplate, referenceDate };
-    const { fields: mrzFields, checkResult } = extractMrzFields(zone, context);
+    const { fields: mrzFields, hasFailedCheck } = extractMrzFields(zone, context);
     const fields = addPrintedFields(mrzFields, zone, context);
     // A verified number in an unknown series could not be saved under the country's template.
-    const isVerified = zone.isClean && checkResult === 'passed' && !fields.docNumber?.reviewReason;
+    const isVerified = zone.isClean && !hasFailedCheck && !fields.docNumber?.reviewReason;
     const isOtherSeries = isVerified && !context.isTemplateChosen && !fitsPattern(fields.docNumber, template);
     const detectedTemplate = isOtherSeries ? getGenericTemplate(template) : template;
-    const isDoubtful = (field: ExtractedField) => checkResult === 'failed' || !isConfirmed(field);
-    const checkedFields = checkResult === 'passed' ? fields : flagFields(fields, 'checkDigitFailed', isDoubtful);
+    const checkedFields = hasFailedCheck ? flagFields(fields, 'checkDigitFailed') : fields;
 
     return {
         fields: fitToTemplate(checkedFields, chosenTemplate ?? detectedTemplate),

@@ -5,13 +5,12 @@ import { createField } from '../confidence';
 import { getNumberPattern } from '../printed/number';
 import type { PrintedPage } from '../printed/page';
 import type { Extraction } from '../types';
-import { hasStandardLength } from './characters';
 import { extractMrzBirthDate, extractMrzExpiryDate } from './dateFields';
 import { extractMrzName } from './name';
 import { repairNumber } from './number';
 import { findMainNumber, SECONDARY_NUMBERS } from './secondaryNumbers';
 import { getStateCountry } from './states';
-import type { CheckResult, MrzZone } from './zone';
+import type { MrzZone } from './zone';
 
 export interface MrzContext {
     page: PrintedPage;
@@ -29,15 +28,6 @@ function extractNationality({ nationality, issuingState, isClean, dataRow }: Mrz
     return country && (isClean || nationality === issuingState)
         ? createField(getCountryName(country), dataRow.frame, 'cleanMrz')
         : undefined;
-}
-
-/** If a row with both dates shows signs of a misread, its failed composite check digit says little about them. */
-function assessComposite(composite: CheckResult, { isClean, dataRow, expiryDate }: MrzZone) {
-    if (composite !== 'failed') return 'passed';
-
-    const isMisread = !isClean || !hasStandardLength(dataRow.text);
-
-    return isMisread && /\d/.test(expiryDate?.digits ?? '') ? 'compositeMisread' : 'failed';
 }
 
 export function extractMrzFields(zone: MrzZone, context: MrzContext) {
@@ -71,10 +61,10 @@ export function extractMrzFields(zone: MrzZone, context: MrzContext) {
         if (isTemplateChosen) fields.docNumber = findMainNumber(secondaryNumber, docNumber, { zone, page, isVerified });
     }
 
-    const hasFailedField = number?.assessment === 'checkDigitFailed' || dates.some(({ isValid }) => !isValid);
-    const checkResult = hasFailedField ? 'failed' : assessComposite(composite, zone);
+    const hasFailedCheck =
+        composite === 'failed' || number?.assessment === 'checkDigitFailed' || dates.some(({ isValid }) => !isValid);
 
-    if (checkResult === 'passed') fields.nationality = extractNationality(zone);
+    if (!hasFailedCheck) fields.nationality = extractNationality(zone);
 
-    return { fields, checkResult };
+    return { fields, hasFailedCheck };
 }

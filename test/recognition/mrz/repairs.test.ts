@@ -38,14 +38,14 @@ describe('check digits', () => {
         expect(readPage(page).expiryDate).toBe('2031-03-09 (checkDigitFailed)');
     });
 
-    test('flags only the values that are not printed if the composite check digit of a misread row fails', () => {
+    test('flags the printed values too if the composite check digit of a misread row fails', () => {
         const page = ['C4T7K2M91', '09.03.2031', PASSPORT_NAME_ROW, PASSPORT_DATA_ROW.replace('<<<6', 'K4')];
 
         expect(readPage(page)).toEqual({
-            docNumber: 'C4T7K2M91',
+            docNumber: 'C4T7K2M91 (checkDigitFailed)',
             holderName: 'Lena Beispiel (checkDigitFailed)',
             birthDate: '1988-04-12 (checkDigitFailed)',
-            expiryDate: '2031-03-09',
+            expiryDate: '2031-03-09 (checkDigitFailed)',
         });
     });
 
