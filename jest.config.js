@@ -31,7 +31,8 @@ function createAppProject(platform, testMatch) {
 }
 
 module.exports = {
-    testTimeout: 120_000,
+    // With a cold cache, the first whole-app test also compiles the modules that React Native loads lazily.
+    testTimeout: 300_000,
     // The default leaves one core idle, which halves the throughput of a 2-core machine.
     maxWorkers: Math.min(availableParallelism(), 4),
     projects: [

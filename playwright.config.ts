@@ -6,7 +6,8 @@ const port = process.env.PREVIEW_PORT ?? '8081';
 const baseURL = `http://localhost:${port}`;
 
 export default defineConfig({
-    timeout: 180_000,
+    // The first test waits for the bundle, which takes minutes with a cold cache.
+    timeout: 420_000,
     expect: { timeout: 30_000 },
     workers: 1,
     forbidOnly: true,

@@ -31,7 +31,7 @@ export { expect };
 
 /** Opens the preview on Radar. */
 export async function openApp(page: Page, { hasSampleFamily = false } = {}) {
-    await page.goto(hasSampleFamily ? '/?sample' : '/', { timeout: 170_000 });
+    await page.goto(hasSampleFamily ? '/?sample' : '/', { timeout: 0 });
     await expect(page.getByRole('heading', { name: 'Radar' })).toBeVisible();
 }
 
