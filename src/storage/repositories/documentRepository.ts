@@ -2,12 +2,15 @@ import { type EntityManager, IsNull } from 'typeorm';
 
 import type { IdentityDocument } from '../../domain/records';
 import { documentEntity } from '../entities/documentEntity';
+import { selectAsJson } from './selectAsJson';
+
+const COLUMN_NAMES = Object.keys(documentEntity.options.columns) as (keyof IdentityDocument)[];
 
 export function listDocuments(
     manager: EntityManager,
     filter: { personId?: string; replacesId?: string } = {}
 ): Promise<IdentityDocument[]> {
-    return manager.findBy(documentEntity, { ...filter, deletedAt: IsNull() });
+    return selectAsJson(manager, documentEntity, COLUMN_NAMES, { ...filter, deletedAt: IsNull() });
 }
 
 export function findDocument(manager: EntityManager, id: string): Promise<IdentityDocument | null> {

@@ -1,22 +1,18 @@
-import { type EntityManager, In } from 'typeorm';
+import { type EntityManager, In, IsNull } from 'typeorm';
 
 import type { ScheduledReminder } from '../../domain/records';
-import type { ReminderSource } from '../../domain/reminderPlan';
+import { documentEntity } from '../entities/documentEntity';
 import { reminderEntity } from '../entities/reminderEntity';
-
-export interface RemindedDocument extends ReminderSource {
-    personId: string;
-    templateId: string;
-}
+import { selectAsJson } from './selectAsJson';
 
 /** Runs after every write, so it selects only the columns that the reminder plan reads. */
-export async function listRemindedDocuments(manager: EntityManager): Promise<RemindedDocument[]> {
-    const rows: (Omit<RemindedDocument, 'reminderOffsets'> & { reminderOffsets: string })[] = await manager.query(
-        `SELECT id, personId, templateId, status, expiryDate, reminderOffsets FROM documents
-         WHERE deletedAt IS NULL AND status != 'archived' AND expiryDate IS NOT NULL ORDER BY id`
+export function listRemindedDocuments(manager: EntityManager) {
+    return selectAsJson(
+        manager,
+        documentEntity,
+        ['id', 'personId', 'templateId', 'status', 'expiryDate', 'reminderOffsets'],
+        { deletedAt: IsNull() }
     );
-
-    return rows.map((row) => ({ ...row, reminderOffsets: JSON.parse(row.reminderOffsets) }));
 }
 
 export function listScheduledReminders(manager: EntityManager): Promise<ScheduledReminder[]> {
