@@ -8,7 +8,7 @@ import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { Section } from '../../components/molecules/Section';
 import { type DeletedItem, groupRecords } from '../../sync/backup/restorePlan';
 import type { VerifiedBackup } from '../../sync/backup/verifyBackup';
-import { useBackInterceptor } from '../shared/useBackInterceptor';
+import { useBackInterceptor } from '../common/useBackInterceptor';
 import { formatBackupTime } from './backupLabels';
 import { DeletedItemRow } from './DeletedItemRow';
 import { SummaryCard } from './SummaryCard';

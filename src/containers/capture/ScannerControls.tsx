@@ -10,7 +10,7 @@ import { MAX_PAGE_COUNT } from '../../domain/limits';
 import { retakePage } from '../../store/draft/draftPages';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/theme';
-import { PageImage } from '../shared/PageImage';
+import { PageImage } from '../common/PageImage';
 
 interface ScannerControlsProps {
     draft: Draft;

@@ -15,7 +15,7 @@ import { usePages } from '../../store/pages';
 import { useReadOnlyPersonIds } from '../../store/people';
 import { useToday } from '../../store/todayStore';
 import { getTemplate } from '../../templates/lookup';
-import { ReadOnlyNotice } from '../shared/ReadOnlyNotice';
+import { ReadOnlyNotice } from '../common/ReadOnlyNotice';
 import { DocumentCover } from './DocumentCover';
 import { FieldList } from './FieldList';
 import { PageCarousel } from './PageCarousel';

@@ -8,7 +8,7 @@ import { Tappable } from '../../components/atoms/Tappable';
 import type { Page } from '../../domain/records';
 import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/theme';
-import { PageImage } from '../shared/PageImage';
+import { PageImage } from '../common/PageImage';
 
 /** Keeps the status card on screen below a portrait page. */
 const MAX_HEIGHT = 280;

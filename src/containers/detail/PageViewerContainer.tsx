@@ -9,7 +9,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { IconButton } from '../../components/atoms/IconButton';
 import { usePages } from '../../store/pages';
 import { createThemedStyles, useColors } from '../../theme/theme';
-import { PageImage } from '../shared/PageImage';
+import { PageImage } from '../common/PageImage';
 
 /** Mounts, and so decrypts, only the current page and one on each side. */
 const WINDOW_SIZE = 3;

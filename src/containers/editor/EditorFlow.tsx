@@ -9,7 +9,7 @@ import { useSaveDraft } from '../../store/draft/draftSession';
 import { discardDraft, updateDraft, useDraftStore } from '../../store/draft/draftStore';
 import { useRequestReminderPermission } from '../../store/reminders';
 import { showSuccess } from '../../store/snackbarStore';
-import { useBackInterceptor } from '../shared/useBackInterceptor';
+import { useBackInterceptor } from '../common/useBackInterceptor';
 import { EditorStep } from './EditorStep';
 import type { Substep } from './steps/StepLayout';
 

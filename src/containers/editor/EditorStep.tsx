@@ -7,7 +7,7 @@ import { usePeople, useReadOnlyPersonIds } from '../../store/people';
 import { useOperationContext } from '../../store/session';
 import type { TemplateChoice } from '../../templates/templateSearch';
 import { CameraStep } from '../capture/CameraStep';
-import { CountryList } from '../shared/CountryList';
+import { CountryList } from '../common/CountryList';
 import { ReviewStep } from './review/ReviewStep';
 import { MethodStep } from './steps/MethodStep';
 import { PersonStep } from './steps/PersonStep';

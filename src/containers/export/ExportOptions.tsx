@@ -16,7 +16,7 @@ import { TextField } from '../../components/molecules/TextField';
 import { MAX_PURPOSE_LENGTH } from '../../domain/export/pdfContent';
 import { formatCount } from '../../domain/labels';
 import { useSharePdf } from '../../store/pdfExport';
-import { DiscardGuard } from '../shared/DiscardGuard';
+import { DiscardGuard } from '../common/DiscardGuard';
 import { ExportFooter } from './ExportFooter';
 import { OmittedFieldsNotice } from './OmittedFieldsNotice';
 import { PreviewCard } from './PreviewCard';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/atoms/AppText';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { useColors } from '../../theme/theme';
-import { useBackInterceptor } from '../shared/useBackInterceptor';
+import { useBackInterceptor } from '../common/useBackInterceptor';
 import { layoutDraftSheets, SheetPreview } from './SheetPreview';
 import type { ExportDraft } from './useExportDraft';
 

@@ -6,7 +6,7 @@ import { layoutWatermark, PDF_COLORS, WATERMARK_OPACITY } from '../../domain/exp
 import type { Frame } from '../../domain/image';
 import { useColors } from '../../theme/theme';
 import { TEXT_STYLES } from '../../theme/typography';
-import { PageImage } from '../shared/PageImage';
+import { PageImage } from '../common/PageImage';
 import type { ExportPage } from './useExportDraft';
 
 interface PageOverlayProps {

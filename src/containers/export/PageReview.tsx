@@ -6,7 +6,7 @@ import { ActionButton } from '../../components/atoms/ActionButton';
 import { ConfirmDialog } from '../../components/molecules/MessageDialog';
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { addCenteredBox, type BoxSelection } from '../../domain/export/boxEditing';
-import { useBackInterceptor } from '../shared/useBackInterceptor';
+import { useBackInterceptor } from '../common/useBackInterceptor';
 import { BoxEditor } from './BoxEditor';
 import { PageStrip } from './PageStrip';
 import { ReviewNotice } from './ReviewNotice';

@@ -4,7 +4,7 @@ import { SelectionMark } from '../../components/atoms/SelectionMark';
 import { BottomSheet } from '../../components/molecules/BottomSheet';
 import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
 import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
-import { PageImage } from '../shared/PageImage';
+import { PageImage } from '../common/PageImage';
 import type { ExportDraft } from './useExportDraft';
 
 interface SelectionSheetProps {

@@ -10,7 +10,7 @@ import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { isUnnamedSelf } from '../../domain/people';
 import { useDocuments } from '../../store/documents';
 import { usePerson, useReadOnlyPersonIds } from '../../store/people';
-import { ReadOnlyNotice } from '../shared/ReadOnlyNotice';
+import { ReadOnlyNotice } from '../common/ReadOnlyNotice';
 import { DeletePersonButton } from './DeletePersonButton';
 import { PersonDocuments } from './PersonDocuments';
 import { formatPersonSummary } from './personLabels';

@@ -16,7 +16,7 @@ import type { PersonInput } from '../../operations/savePerson';
 import { useSavePerson } from '../../store/people';
 import { showSuccess } from '../../store/snackbarStore';
 import { useColors } from '../../theme/theme';
-import { DiscardGuard } from '../shared/DiscardGuard';
+import { DiscardGuard } from '../common/DiscardGuard';
 import { ColorPicker } from './ColorPicker';
 
 const AVATAR_SIZE = 88;

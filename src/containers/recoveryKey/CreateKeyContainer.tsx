@@ -8,7 +8,7 @@ import { StepIntro } from '../../components/molecules/StepIntro';
 import { useServices } from '../../services/useServices';
 import { getUnconfirmedKey, useSetCurrentKey } from '../../store/recoveryKey';
 import type { RecoveryKey } from '../../sync/keys/recoveryKey';
-import { useBackInterceptor } from '../shared/useBackInterceptor';
+import { useBackInterceptor } from '../common/useBackInterceptor';
 import { ConfirmKeyStep } from './ConfirmKeyStep';
 import { RecoveryKeyCard } from './RecoveryKeyCard';
 

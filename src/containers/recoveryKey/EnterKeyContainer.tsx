@@ -8,7 +8,7 @@ import { StepIntro } from '../../components/molecules/StepIntro';
 import { TextField } from '../../components/molecules/TextField';
 import { getUserMessage } from '../../domain/errors';
 import { assertKeyId, parseRecoveryKey, type RecoveryKey } from '../../sync/keys/recoveryKey';
-import { useBackInterceptor } from '../shared/useBackInterceptor';
+import { useBackInterceptor } from '../common/useBackInterceptor';
 
 interface EnterKeyContainerProps {
     /** Says what the key unlocks. */

@@ -16,7 +16,7 @@ import { useDocuments } from '../../store/documents';
 import { useSaveDefaultOffsets } from '../../store/reminders';
 import { useSetting } from '../../store/settings';
 import { showSuccess } from '../../store/snackbarStore';
-import { DiscardGuard } from '../shared/DiscardGuard';
+import { DiscardGuard } from '../common/DiscardGuard';
 
 export function DefaultRemindersContainer({ onBack }: { onBack(): void }) {
     const storedOffsets = useSetting(defaultOffsetsSetting);

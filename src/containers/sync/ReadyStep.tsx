@@ -16,7 +16,7 @@ import { showSuccess } from '../../store/snackbarStore';
 import { useConnectSync } from '../../store/syncSetup';
 import { useAuthorize } from '../../store/useAuthorize';
 import type { RecoveryKey } from '../../sync/keys/recoveryKey';
-import { useBackInterceptor } from '../shared/useBackInterceptor';
+import { useBackInterceptor } from '../common/useBackInterceptor';
 import { SetupErrorDialog } from './SetupErrorDialog';
 import { PROVIDER_LABELS } from './syncLabels';
 

@@ -10,7 +10,7 @@ import { TextField } from '../../components/molecules/TextField';
 import type { SyncAccount } from '../../services/syncStore';
 import { useSyncSetupStore } from '../../store/syncSetup';
 import { parseWebDavAccount, type WebDavInput } from '../../sync/webDavAccount';
-import { useBackInterceptor } from '../shared/useBackInterceptor';
+import { useBackInterceptor } from '../common/useBackInterceptor';
 
 interface WebDavStepProps {
     isBusy: boolean;

@@ -1,6 +1,6 @@
 import { ScreenLayout } from '../../components/molecules/ScreenLayout';
 import { useDocuments } from '../../store/documents';
-import { CountryList } from '../shared/CountryList';
+import { CountryList } from '../common/CountryList';
 
 export function TripDestinationContainer({ onBack, onSelect }: { onBack(): void; onSelect(code: string): void }) {
     const documentCountries = new Set(useDocuments().flatMap(({ country }) => country ?? []));

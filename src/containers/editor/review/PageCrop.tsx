@@ -4,7 +4,7 @@ import type { Frame } from '../../../domain/image';
 import type { PageContent } from '../../../domain/records';
 import { RADII } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
-import { PageImage } from '../../shared/PageImage';
+import { PageImage } from '../../common/PageImage';
 
 /** Limits the magnification of a short value. */
 const MIN_ASPECT_RATIO = 5;

@@ -8,7 +8,7 @@ import { useRotatePage } from '../../../store/draft/draftPages';
 import { editDraft } from '../../../store/draft/draftStore';
 import { RADII } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
-import { PageImage } from '../../shared/PageImage';
+import { PageImage } from '../../common/PageImage';
 
 interface PageSheetProps {
     pages: DraftPage[];

@@ -9,7 +9,7 @@ import { type DraftPage, moveDraftPage } from '../../../domain/draft';
 import { editDraft } from '../../../store/draft/draftStore';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme/metrics';
 import { createThemedStyles, useColors } from '../../../theme/theme';
-import { PageImage } from '../../shared/PageImage';
+import { PageImage } from '../../common/PageImage';
 
 export const TILE_HEIGHT = 80;
 

@@ -5,7 +5,7 @@ import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { RADII } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
-import { PageImage } from '../../shared/PageImage';
+import { PageImage } from '../../common/PageImage';
 import type { PageProgress } from '../usePageProgress';
 import { StepLayout, type StepProps } from './StepLayout';
 

@@ -19,7 +19,7 @@ import { useDocuments } from '../../../store/documents';
 import { CUSTOM_TEMPLATE_ID, listCountryTemplates } from '../../../templates/lookup';
 import { listTemplateChoices, searchTemplates, type TemplateChoice } from '../../../templates/templateSearch';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
-import { CountryList } from '../../shared/CountryList';
+import { CountryList } from '../../common/CountryList';
 import { StepLayout, type StepProps } from './StepLayout';
 import { TemplateRow } from './TemplateRow';
 
