@@ -23,7 +23,7 @@ const LETTERS_BY_DIGIT: Record<string, string> = { 0: 'OD', 1: 'IL', 2: 'Z', 4: 
 
 const LETTERS_BY_SYMBOL: Record<string, string> = { $: 'S', '§': 'S', '£': 'E', '¥': 'Y', '×': 'X', '©': 'C' };
 
-export function hasStandardLength({ length }: string): boolean {
+function hasStandardLength({ length }: string): boolean {
     return [TD1_LENGTH, TD2_LENGTH, TD3_LENGTH].includes(length);
 }
 
