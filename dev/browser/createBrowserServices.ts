@@ -12,6 +12,7 @@ import { browserImageProcessor } from './browserImageProcessor';
 import { browserSharing } from './browserSharing';
 import { browserSqliteDriver } from './browserSqliteDriver';
 import { persistCloud } from './persistCloud';
+import { persistReminderPermission } from './persistReminderPermission';
 
 export type BrowserServices = ReturnType<typeof createBrowserServices>;
 
@@ -19,6 +20,7 @@ export function createBrowserServices() {
     const sharedFakes = createSharedFakes(createFakeClock(), browserFileStore);
 
     persistCloud(sharedFakes.syncProviders.cloud, browserFileStore);
+    persistReminderPermission(sharedFakes.reminders);
 
     return {
         ...sharedFakes,
