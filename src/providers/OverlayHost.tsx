@@ -6,6 +6,7 @@ import { ActionButton } from '../components/atoms/ActionButton';
 import { MessageDialog } from '../components/molecules/MessageDialog';
 import { dismissError, useErrorStore } from '../store/errorStore';
 import { dismissSnackbar, useSnackbarStore } from '../store/snackbarStore';
+import { RADII } from '../theme/metrics';
 
 /** Hosts every dialog and the snackbar. It is inside the lock gate, so none of them shows while the app is locked. */
 export function OverlayHost({ children }: PropsWithChildren) {
@@ -21,7 +22,8 @@ export function OverlayHost({ children }: PropsWithChildren) {
                     visible
                     duration={3000}
                     onDismiss={dismissSnackbar}
-                    wrapperStyle={styles.snackbar}
+                    wrapperStyle={styles.snackbarPosition}
+                    style={styles.snackbar}
                 >
                     {message}
                 </Snackbar>
@@ -37,5 +39,6 @@ export function OverlayHost({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
     // Clears the tab bar and pinned footers, and lets taps through to the screen.
-    snackbar: { bottom: 76, paddingHorizontal: 8, pointerEvents: 'none' },
+    snackbarPosition: { bottom: 76, paddingHorizontal: 8, pointerEvents: 'none' },
+    snackbar: { borderRadius: RADII.control },
 });
