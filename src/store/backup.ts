@@ -23,10 +23,14 @@ interface BackupProgress {
 /** Outlives the screen, which unmounts if the app locks behind the picker. */
 export const useBackupProgressStore = createSessionStore<BackupProgress>(() => ({ isRunning: false, fraction: null }));
 
+export function createRevisionQuery(context: OperationContext) {
+    return createStoredQuery(context, ['revision'], readContentRevision);
+}
+
 export function useLastBackup() {
     const lastBackup = useSetting(lastBackupSetting);
     const keyId = useCurrentKeyId();
-    const revision = useSuspenseQuery(createStoredQuery(useOperationContext(), ['revision'], readContentRevision)).data;
+    const revision = useSuspenseQuery(createRevisionQuery(useOperationContext())).data;
 
     return { lastBackup, status: getBackupStatus(lastBackup, { keyId, revision }) };
 }

@@ -1,6 +1,7 @@
-import { useMutation, useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useSuspenseQuery } from '@tanstack/react-query';
 
 import type { Cipher } from '../services/cipher';
+import type { Services } from '../services/services';
 import { useServices } from '../services/useServices';
 import { loadKeyring, setCurrentKey } from '../sync/keys/keyring';
 import { generateRecoveryKey, type RecoveryKey } from '../sync/keys/recoveryKey';
@@ -21,14 +22,16 @@ export function getUnconfirmedKey(cipher: Cipher): RecoveryKey {
     return key;
 }
 
-/** Null until the user has created or entered a recovery key. */
-export function useCurrentKeyId(): string | null {
-    const { keyStore } = useServices();
-
-    return useSuspenseQuery({
+export function createCurrentKeyIdQuery({ keyStore }: Services) {
+    return queryOptions({
         queryKey: [STORED_QUERY_KEY, 'currentKeyId'],
         queryFn: async () => (await loadKeyring(keyStore))[0]?.keyId ?? null,
-    }).data;
+    });
+}
+
+/** Null until the user has created or entered a recovery key. */
+export function useCurrentKeyId(): string | null {
+    return useSuspenseQuery(createCurrentKeyIdQuery(useServices())).data;
 }
 
 export function useSetCurrentKey() {

@@ -65,15 +65,16 @@ export function useSyncProgress(): SyncProgress | null {
 }
 
 /** The stored sync state, with the number of records that wait for upload. */
-export function useSyncState() {
-    const key = [SETTINGS_KEY, syncStateSetting.key];
-    const query = createStoredQuery(useOperationContext(), key, async (manager) => {
+export function createSyncStateQuery(context: OperationContext) {
+    return createStoredQuery(context, [SETTINGS_KEY, syncStateSetting.key], async (manager) => {
         const state = await readSetting(manager, syncStateSetting);
 
         return { ...state, pendingChanges: state.enabled ? (await listPendingRecords(manager)).length : 0 };
     });
+}
 
-    return useSuspenseQuery(query).data;
+export function useSyncState() {
+    return useSuspenseQuery(createSyncStateQuery(useOperationContext())).data;
 }
 
 export function useDisconnectSync() {
